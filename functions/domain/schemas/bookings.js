@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+import { PAYMENT_METHODS } from '../statuses.js';
+import { defineId, defineObject, placeField, seatsField } from './fields.js';
+
+const bookingId = defineId('bookingId');
+
+export const bookingIdSchema = defineObject({ bookingId });
+
+export const bookRideSchema = defineObject({
+  requestId: defineId('requestId'),
+  rideId: defineId('rideId'),
+  seats: seatsField,
+  from: placeField,
+  to: placeField,
+});
+
+export const startCheckoutSchema = defineObject({
+  bookingId,
+  method: z.enum(PAYMENT_METHODS, 'Choose card or UPI.'),
+});

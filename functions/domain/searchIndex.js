@@ -1,0 +1,59 @@
+import { SEARCH } from './limits.js';
+
+// At least 4.1 km across the service area, so a 2 km radius spans at most two cells per axis.
+// Stored rides hold keys of this grid: changing it requires rewriting `searchKeys` on open rides.
+const CELL_DEGREES = 0.04;
+
+// 111 is below the true 111.19 km per degree, so every range is a superset of the radius.
+const RADIUS_LAT_DEGREES = SEARCH.radiusKm / 111;
+const getRadiusLngDegrees = (lat) => RADIUS_LAT_DEGREES / Math.cos((lat * Math.PI) / 180);
+
+const getCellKey = (lat, lng) =>
+  `${Math.floor(lat / CELL_DEGREES)}_${Math.floor(lng / CELL_DEGREES)}`;
+
+function listCellsInRadius({ lat, lng }) {
+  const radiusLng = getRadiusLngDegrees(lat);
+  const cornerKeys = [lat - RADIUS_LAT_DEGREES, lat + RADIUS_LAT_DEGREES].flatMap((cornerLat) => [
+    getCellKey(cornerLat, lng - radiusLng),
+    getCellKey(cornerLat, lng + radiusLng),
+  ]);
+  return [...new Set(cornerKeys)];
+}
+
+// Ranges on these four axes enclose the radius in an octagon, which exceeds the circle's area by
+// 5%. Latitude and longitude alone give a square, which exceeds it by 27% at each end.
+function listAxes(endName, { lat, lng }) {
+  const radiusLng = getRadiusLngDegrees(lat);
+  const radiusDiagonal = Math.hypot(RADIUS_LAT_DEGREES, radiusLng);
+  return [
+    { field: `${endName}Lat`, value: lat, radius: RADIUS_LAT_DEGREES },
+    { field: `${endName}Lng`, value: lng, radius: radiusLng },
+    { field: `${endName}Sum`, value: lat + lng, radius: radiusDiagonal },
+    { field: `${endName}Diff`, value: lat - lng, radius: radiusDiagonal },
+  ];
+}
+
+const listTripAxes = ({ from, to }) => [...listAxes('from', from), ...listAxes('to', to)];
+
+/** Returns the fields that a ride document stores so that one query finds it. */
+export function buildSearchFields(ends) {
+  const toCells = listCellsInRadius(ends.to);
+  return {
+    ...Object.fromEntries(listTripAxes(ends).map(({ field, value }) => [field, value])),
+    searchKeys: listCellsInRadius(ends.from).flatMap((fromCell) =>
+      toCells.map((toCell) => `${fromCell}>${toCell}`),
+    ),
+  };
+}
+
+/** Returns the `searchKeys` element and the field ranges that every matching ride satisfies. */
+export function buildSearchFilters({ from, to }) {
+  return {
+    searchKey: `${getCellKey(from.lat, from.lng)}>${getCellKey(to.lat, to.lng)}`,
+    ranges: listTripAxes({ from, to }).map(({ field, value, radius }) => ({
+      field,
+      min: value - radius,
+      max: value + radius,
+    })),
+  };
+}
