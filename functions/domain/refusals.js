@@ -17,7 +17,7 @@ export const REFUSAL_MESSAGES = Object.freeze({
   code_wrong: 'That code is not right. Check the SMS and try again.',
   code_expired: 'That code has expired. Ask for a new one.',
   number_locked: 'Too many wrong codes. This number is locked for 15 minutes.',
-  sms_failed: 'We could not send the SMS. Please retry in 30 seconds.',
+  sms_failed: 'We could not send the SMS. Please retry.',
 
   not_verified: 'Verify your profile to book',
   pilot_not_verified: 'Verify your profile and driving licence to offer rides.',

@@ -31,7 +31,10 @@ export const formatMobileNumber = (phone) => phone.replace(/^(\+91)(\d{5})/, '$1
 
 /** Returns the paise in a whole-rupee amount such as "40", "₹ 1,200" or "Rs. 40/-", or null. */
 export function parseWholeRupees(text) {
-  const digits = normalizeDigits(text).replace(/^(₹|rs\.?|inr) ?|(\.00?)? ?(\/-|rs|rupees)?$/gi, '');
+  const digits = normalizeDigits(text).replace(
+    /^(₹|rs\.?|inr) ?|(\.00?)? ?(\/-|rs|rupees)?$/gi,
+    '',
+  );
   const isWholeNumber = /^(\d+|\d{1,2}(,\d{2})*,\d{3})$/.test(digits);
   return isWholeNumber ? Number(digits.replaceAll(',', '')) * PAISE_PER_RUPEE : null;
 }

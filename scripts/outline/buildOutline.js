@@ -29,9 +29,12 @@ export const createMultiPolygon = (coordinates) => ({ type: 'MultiPolygon', coor
 function extractState(collection, { code, name, referencePosition }) {
   const identifiers = [code.toLowerCase(), name.toLowerCase()];
   const features = (collection.features ?? []).filter(({ properties }) =>
-    Object.values(properties ?? {}).some((value) => identifiers.includes(String(value).trim().toLowerCase())),
+    Object.values(properties ?? {}).some((value) =>
+      identifiers.includes(String(value).trim().toLowerCase()),
+    ),
   );
-  if (features.length === 0) throw new Error(`No feature has a property equal to "${code}" or "${name}"`);
+  if (features.length === 0)
+    throw new Error(`No feature has a property equal to "${code}" or "${name}"`);
   if (!features.every(({ geometry }) => ['Polygon', 'MultiPolygon'].includes(geometry?.type))) {
     throw new Error(`${code}: geometry must be a Polygon or a MultiPolygon`);
   }
@@ -41,7 +44,9 @@ function extractState(collection, { code, name, referencePosition }) {
     throw new Error(`${code}: every ring must be closed and have at least 4 positions`);
   }
   if (!booleanPointInPolygon(referencePosition, geometry)) {
-    throw new Error(`${code} does not contain [${referencePosition}]: expected WGS84 [longitude, latitude]`);
+    throw new Error(
+      `${code} does not contain [${referencePosition}]: expected WGS84 [longitude, latitude]`,
+    );
   }
   return geometry;
 }
@@ -89,14 +94,18 @@ function assembleOutline(features, credit) {
     version: createHash('sha256').update(JSON.stringify(features)).digest('hex').slice(0, 12),
     credit,
     // Precomputed so that the phone needs no polygon-union library to draw the area.
-    border: mergeStates(features).map((rings) => rings.map((ring) => encodePolyline(ring.map(toPoint)))),
+    border: mergeStates(features).map((rings) =>
+      rings.map((ring) => encodePolyline(ring.map(toPoint))),
+    ),
     features,
   };
 }
 
 /** Validates a two-state GeoJSON and simplifies it, shared boundary intact, to MAX_OUTLINE_BYTES. */
 export function buildOutline(collection, credit) {
-  const geometries = Object.fromEntries(STATES.map((state) => [state.code, extractState(collection, state)]));
+  const geometries = Object.fromEntries(
+    STATES.map((state) => [state.code, extractState(collection, state)]),
+  );
   const weightedTopology = presimplify(topology(geometries));
   for (let minWeight = INITIAL_MIN_WEIGHT; ; minWeight *= 1.5) {
     const outline = assembleOutline(simplifyStates(weightedTopology, minWeight), credit);

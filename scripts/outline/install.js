@@ -7,8 +7,12 @@ import { buildOutline } from './buildOutline.js';
 const OUTPUT_URL = new URL('../../functions/domain/area/outline.json', import.meta.url);
 
 await runScript(() => {
-  const { positionals, values } = parseArgs({ allowPositionals: true, options: { credit: { type: 'string' } } });
-  if (positionals.length !== 1) throw new Error('Expected one argument: the path of a GeoJSON file');
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { credit: { type: 'string' } },
+  });
+  if (positionals.length !== 1)
+    throw new Error('Expected one argument: the path of a GeoJSON file');
   // TextDecoder strips a byte order mark.
   const collection = JSON.parse(new TextDecoder().decode(readFileSync(positionals[0])));
   const credit = values.credit ?? collection.credit;

@@ -14,7 +14,9 @@ export function getBorderPolygons() {
 
 /** Returns the nearest point of the outer border. The line between the two states is not part of it. */
 export function findNearestBorderPoint(point) {
-  borderLines ??= getBorderPolygons().flat().map((ring) => ring.map(toPosition));
+  borderLines ??= getBorderPolygons()
+    .flat()
+    .map((ring) => ring.map(toPosition));
   const ruler = new CheapRuler(point.lat);
   const position = toPosition(point);
   const [nearest] = borderLines

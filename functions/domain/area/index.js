@@ -28,7 +28,9 @@ export const isInsideArea = (point) => locatePoint(point).status === 'inside';
 
 function listCirclePoints(center, radiusKm) {
   const ruler = new CheapRuler(center.lat);
-  return INSET_BEARINGS.map((bearing) => toPoint(ruler.destination(toPosition(center), radiusKm, bearing)));
+  return INSET_BEARINGS.map((bearing) =>
+    toPoint(ruler.destination(toPosition(center), radiusKm, bearing)),
+  );
 }
 
 const hasClearance = (point) =>
@@ -48,7 +50,9 @@ export function nearestInside(point) {
       .sort((first, second) => first.distanceKm - second.distanceKm);
     if (nearest) return nearest;
   }
-  throw new Error(`Outline ${OUTLINE_VERSION} has no interior near lat=${borderPoint.lat}, lng=${borderPoint.lng}`);
+  throw new Error(
+    `Outline ${OUTLINE_VERSION} has no interior near lat=${borderPoint.lat}, lng=${borderPoint.lng}`,
+  );
 }
 
 /** True if the circle of `radiusKm` around `point` intersects the outer border. */
@@ -70,6 +74,9 @@ export function assertTripInArea(trip, subject = 'request') {
   const { status, ends } = checkTrip(trip);
   if (status === 'outside') throw new Refusal('out_of_area', { ends, subject });
   if (status === 'invalid') {
-    throw new Refusal('invalid_input', { message: REFUSAL_MESSAGES.invalid_position, field: ends[0] });
+    throw new Refusal('invalid_input', {
+      message: REFUSAL_MESSAGES.invalid_position,
+      field: ends[0],
+    });
   }
 }

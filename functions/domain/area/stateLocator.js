@@ -22,7 +22,9 @@ function createClipCache(cellDegrees, getSourceStates) {
     return states.flatMap(({ code, geometry }) => {
       const polygons = bboxClip(geometry, bbox).geometry.coordinates;
       const coordinates = polygons.filter((rings) => rings.length > 0);
-      return coordinates.length > 0 ? { code, geometry: { type: 'MultiPolygon', coordinates } } : [];
+      return coordinates.length > 0
+        ? { code, geometry: { type: 'MultiPolygon', coordinates } }
+        : [];
     });
   }
 
@@ -47,7 +49,10 @@ function createClipCache(cellDegrees, getSourceStates) {
  * the point, boundary included, or null. Each lookup tests only the vertices of one small cell.
  */
 export function createStateLocator(outline) {
-  const states = outline.features.map(({ properties, geometry }) => ({ code: properties.code, geometry }));
+  const states = outline.features.map(({ properties, geometry }) => ({
+    code: properties.code,
+    geometry,
+  }));
   const getCoarseStates = createClipCache(COARSE_CELL_DEGREES, () => states);
   const getFineStates = createClipCache(FINE_CELL_DEGREES, getCoarseStates);
 

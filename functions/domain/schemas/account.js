@@ -7,7 +7,10 @@ import { defineObject, defineParsedText, defineText, phoneField } from './fields
 
 /** Extracts the code from "123456", "123 456" or a pasted SMS. Returns null if it is ambiguous. */
 function parseCode(text) {
-  const digitRuns = normalizeDigits(text).replace(/(\d)[ -](?=\d)/g, '$1').match(/\d+/g) ?? [];
+  const digitRuns =
+    normalizeDigits(text)
+      .replace(/(\d)[ -](?=\d)/g, '$1')
+      .match(/\d+/g) ?? [];
   const codes = digitRuns.filter((digits) => digits.length === SIGN_IN.codeLength);
   return codes.length === 1 ? codes[0] : null;
 }

@@ -2,7 +2,15 @@ import * as z from 'zod/mini';
 import { PAISE_PER_RUPEE } from '../fares.js';
 import { ROUTE, SEARCH } from '../limits.js';
 import {
-  datetimeField, defineId, defineInteger, defineObject, genderPrefField, placeField, pointField, seatsField, vehicleTypeField,
+  datetimeField,
+  defineId,
+  defineInteger,
+  defineObject,
+  genderPrefField,
+  placeField,
+  pointField,
+  seatsField,
+  vehicleTypeField,
 } from './fields.js';
 
 const FARE_MESSAGE = 'Enter the fare in whole rupees.';
@@ -15,19 +23,32 @@ export const seriesIdSchema = defineObject({ seriesId: defineId('seriesId') });
 
 // The callable SDK encodes undefined as null, so optional fields accept both.
 const defineOptional = (schema, defaultValue) =>
-  z.pipe(z.nullish(schema), z.transform((value) => value ?? defaultValue));
+  z.pipe(
+    z.nullish(schema),
+    z.transform((value) => value ?? defaultValue),
+  );
 
 export const publishRideSchema = defineObject({
   requestId: defineId('requestId'),
   vehicleId: z.uuid('Choose a vehicle.'),
   from: placeField,
   to: placeField,
-  via: defineOptional(z.array(pointField, VIA_MESSAGE).check(z.maxLength(ROUTE.maxViaPins, VIA_MESSAGE)), []),
+  via: defineOptional(
+    z.array(pointField, VIA_MESSAGE).check(z.maxLength(ROUTE.maxViaPins, VIA_MESSAGE)),
+    [],
+  ),
   departAt: datetimeField,
   seats: seatsField,
-  farePerSeat: z.int(FARE_MESSAGE).check(z.gte(0, FARE_MESSAGE), z.multipleOf(PAISE_PER_RUPEE, FARE_MESSAGE)),
+  farePerSeat: z
+    .int(FARE_MESSAGE)
+    .check(z.gte(0, FARE_MESSAGE), z.multipleOf(PAISE_PER_RUPEE, FARE_MESSAGE)),
   genderPref: genderPrefField,
-  repeatDays: defineOptional(z.array(defineInteger(1, 7, REPEAT_MESSAGE), REPEAT_MESSAGE).check(z.maxLength(7, REPEAT_MESSAGE)), []),
+  repeatDays: defineOptional(
+    z
+      .array(defineInteger(1, 7, REPEAT_MESSAGE), REPEAT_MESSAGE)
+      .check(z.maxLength(7, REPEAT_MESSAGE)),
+    [],
+  ),
 });
 
 export const searchRidesSchema = defineObject({
@@ -37,5 +58,8 @@ export const searchRidesSchema = defineObject({
   vehicleType: vehicleTypeField,
   seats: seatsField,
   genderPref: genderPrefField,
-  windowMinutes: defineOptional(defineInteger(SEARCH.windowMinutes, SEARCH.widenedWindowMinutes, WINDOW_MESSAGE), SEARCH.windowMinutes),
+  windowMinutes: defineOptional(
+    defineInteger(SEARCH.windowMinutes, SEARCH.widenedWindowMinutes, WINDOW_MESSAGE),
+    SEARCH.windowMinutes,
+  ),
 });

@@ -1,0 +1,127 @@
+rules_version = '2';
+
+// Everything that is not allowed here is denied. Limits mirror functions/domain/limits.js.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getDocument(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function isCaller(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    // A revoked token stays valid for an hour, so the account's status is checked on every write.
+    function isActive() {
+      return request.auth != null && getDocument('users', request.auth.uid).status == 'active';
+    }
+
+    function isActiveCaller(userId) {
+      return isCaller(userId) && isActive();
+    }
+
+    function isVerifier() {
+      return isActive() && 'verifier' in getDocument('users', request.auth.uid).roles;
+    }
+
+    function isPaidRider(rideId) {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/rides/$(rideId)/riders/$(request.auth.uid));
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function hasCoordinates(data) {
+      return data.lat is number && data.lat >= -90 && data.lat <= 90
+        && data.lng is number && data.lng >= -180 && data.lng <= 180
+        && !(data.lat == 0 && data.lng == 0);
+    }
+
+    match /users/{userId} {
+      // Compares dates as YYYYMMDD integers in India Standard Time.
+      function isAdult(dob) {
+        let today = request.time + duration.value(330, 'm');
+        return dob.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && int(dob.replace('-', '')) <= (today.year() - 18) * 10000 + today.month() * 100 + today.day();
+      }
+
+      // Only inline images: a remote URL would disclose each viewer's IP address to its host.
+      function isThumbnail(photoUrl) {
+        return photoUrl == null
+          || (photoUrl.size() <= 11000 && photoUrl.matches('data:image/jpeg;base64,[A-Za-z0-9+/=]+'));
+      }
+
+      function isNotificationChoices(choices) {
+        return hasExactKeys(choices, ['bookings', 'trips', 'network', 'account'])
+          && choices.values().hasOnly([true, false]);
+      }
+
+      function isPoint(point) {
+        return hasExactKeys(point, ['lat', 'lng']) && hasCoordinates(point);
+      }
+
+      function isLastSearch(search) {
+        return hasExactKeys(search, ['from', 'to', 'genderPref'])
+          && isPoint(search.from) && isPoint(search.to)
+          && search.genderPref in ['any', 'male', 'female'];
+      }
+
+      function isValidUpdate(user, changed) {
+        let editableKeys = resource.data.verification in ['pending', 'approved']
+          ? ['notifications', 'lastSearch']
+          : ['notifications', 'lastSearch', 'name', 'gender', 'dob', 'photoUrl'];
+        return changed.hasOnly(editableKeys)
+          && (!('name' in changed) || isText(user.name, 60))
+          && (!('gender' in changed) || user.gender in ['male', 'female', 'other'])
+          && (!('dob' in changed) || isAdult(user.dob))
+          && (!('photoUrl' in changed) || isThumbnail(user.photoUrl))
+          && (!('notifications' in changed) || isNotificationChoices(user.notifications))
+          && (!('lastSearch' in changed) || isLastSearch(user.lastSearch));
+      }
+
+      allow read: if isCaller(userId) || isVerifier();
+      allow update: if isCaller(userId) && resource.data.status == 'active'
+        && isValidUpdate(request.resource.data, getChangedKeys());
+    }
+
+    // The id is "<userId>_<slot>"; the three slots enforce the limit of three contacts.
+    match /emergencyContacts/{contactId} {
+      function isOwnSlot() {
+        return isActive()
+          && contactId in [request.auth.uid + '_0', request.auth.uid + '_1', request.auth.uid + '_2'];
+      }
+
+      function isValidContact(contact) {
+        return hasExactKeys(contact, ['userId', 'name', 'phone']) && isCaller(contact.userId)
+          && isText(contact.name, 60) && contact.phone.matches('[+]91[6-9][0-9]{9}');
+      }
+
+      allow read: if isCaller(resource.data.userId);
+      allow create, update: if isOwnSlot() && isValidContact(request.resource.data);
+      allow delete: if isOwnSlot();
+    }
+
+    match /vehicles/{vehicleId} {
+      allow read: if isCaller(resource.data.ownerId) || isVerifier();
+    }
+
+    // No client writes a ride or a booking: that would bypass the service-area check.
+    match /rides/{rideId} {
+      allow read: if isCaller(resource.data.pilotId) || isPaidRider(rideId);
+    }
+
+    match /bookings/{bookingId} {
+      allow read: if isCaller(resource.data.riderId) || isCaller(resource.data.pilotId);
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { requestCodeSchema, verifyCodeSchema } from '../domain/schemas/account.js';
+import {
+  bookingIdSchema,
+  bookRideSchema,
+  startCheckoutSchema,
+} from '../domain/schemas/bookings.js';
+import { publishRideSchema, searchRidesSchema } from '../domain/schemas/rides.js';
+import { bookRide } from '../services/bookings.js';
+import { startCheckout, syncPayment } from '../services/checkout.js';
+import { publishRide } from '../services/offers.js';
+import { searchRides } from '../services/search.js';
+import { requestCode, verifyCode } from '../services/signIn.js';
+import { defineCallable } from './defineCallable.js';
+
+/** `access` is 'public', 'member' (the default: an active account) or 'verifier'. */
+export const CALLABLES = {
+  requestCode: { access: 'public', schema: requestCodeSchema, service: requestCode },
+  verifyCode: { access: 'public', schema: verifyCodeSchema, service: verifyCode },
+
+  publishRide: { schema: publishRideSchema, service: publishRide },
+  searchRides: { schema: searchRidesSchema, service: searchRides },
+  bookRide: { schema: bookRideSchema, service: bookRide },
+  startCheckout: { schema: startCheckoutSchema, service: startCheckout },
+  syncPayment: { schema: bookingIdSchema, service: syncPayment },
+};
+
+export function createCallables(context) {
+  return Object.fromEntries(
+    Object.entries(CALLABLES).map(([name, definition]) => [
+      name,
+      defineCallable(context, definition),
+    ]),
+  );
+}

@@ -1,0 +1,27 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+import { FUNCTIONS_REGION } from '../domain/backend.js';
+import { pollPayments, retryRefunds, sweepHolds } from './payments.js';
+
+const FREQUENT_JOBS = { sweepHolds, pollPayments, retryRefunds };
+
+export const ALL_JOBS = { ...FREQUENT_JOBS };
+
+/** Runs each job as `job(context, now)`. A failed job does not prevent the following ones. */
+export async function runJobs(context, jobs = ALL_JOBS) {
+  const errors = [];
+  for (const job of Object.values(jobs)) {
+    await job(context, await context.clock.now()).catch((error) => errors.push(error));
+  }
+  if (errors.length > 0)
+    throw new AggregateError(errors, errors.map(({ message }) => message).join('; '));
+}
+
+export function createScheduledJobs(context) {
+  const scheduleJobs = (schedule, jobs) =>
+    onSchedule({ region: FUNCTIONS_REGION, schedule, timeoutSeconds: 540 }, () =>
+      runJobs(context, jobs),
+    );
+  return {
+    frequentJobs: scheduleJobs('every 1 minutes', FREQUENT_JOBS),
+  };
+}
