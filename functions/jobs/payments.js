@@ -1,5 +1,5 @@
-import { processRefund } from '../services/refunds.js';
 import { releaseExpiredHolds } from '../services/bookings.js';
+import { processRefund } from '../services/refunds.js';
 import { pollPayment } from '../services/settlement.js';
 import { processRecords } from './processRecords.js';
 

@@ -1,11 +1,13 @@
 import * as z from 'zod/mini';
 import { PAISE_PER_RUPEE } from '../fares.js';
 import { ROUTE, SEARCH } from '../limits.js';
+import { parseWholeRupees } from '../text.js';
 import {
   datetimeField,
   defineId,
   defineInteger,
   defineObject,
+  defineParsedText,
   genderPrefField,
   placeField,
   pointField,
@@ -49,6 +51,12 @@ export const publishRideSchema = defineObject({
       .check(z.maxLength(7, REPEAT_MESSAGE)),
     [],
   ),
+});
+
+/** The form holds the departure as epoch milliseconds and the fare as typed rupees. */
+export const offerFormSchema = z.extend(z.omit(publishRideSchema, { requestId: true }), {
+  departAt: z.number('Choose a date and time.'),
+  farePerSeat: defineParsedText(parseWholeRupees, FARE_MESSAGE),
 });
 
 export const searchRidesSchema = defineObject({

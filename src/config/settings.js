@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const getFirebaseOptions = () => Constants.expoConfig.extra.firebase;

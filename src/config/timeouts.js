@@ -1,0 +1,2 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const POSITION_TIMEOUT_MS = 10_000;

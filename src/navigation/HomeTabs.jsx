@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { Icon } from '../components/ui';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { UpcomingScreen } from '../screens/home/UpcomingScreen';
+import { OfferRideScreen } from '../screens/offer/OfferRideScreen';
+import { selectRoleView } from '../store/slices/session';
+import { TYPOGRAPHY, usePalette } from '../theme';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'Home', title: 'Home', icon: 'map-search', component: HomeScreen },
+  { name: 'Upcoming', title: 'Upcoming', icon: 'calendar-clock', component: UpcomingScreen },
+  {
+    name: 'OfferRide',
+    title: 'Offer ride',
+    icon: 'steering',
+    component: OfferRideScreen,
+    isPilotOnly: true,
+  },
+];
+
+export function HomeTabs() {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const isPilotView = useSelector(selectRoleView) === 'pilot';
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TYPOGRAPHY.tab,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.filter(({ isPilotOnly }) => isPilotView || !isPilotOnly).map(
+        ({ name, title, icon, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title,
+              tabBarIcon: ({ focused }) => (
+                <Icon name={icon} size={24} tone={focused ? 'gold' : 'secondary'} />
+              ),
+            }}
+          />
+        ),
+      )}
+    </Tab.Navigator>
+  );
+}

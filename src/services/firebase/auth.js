@@ -1,0 +1,9 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+
+export const createAuthService = (auth) => ({
+  watchUserId: (onChange) => onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null)),
+  async signIn(token) {
+    await signInWithCustomToken(auth, token);
+  },
+  signOut: () => signOut(auth),
+});

@@ -1,0 +1,20 @@
+import * as Location from 'expo-location';
+
+export const toFix = ({ coords }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: coords.accuracy,
+});
+
+export const location = {
+  async requestPermission({ canPrompt }) {
+    const { granted } = canPrompt
+      ? await Location.requestForegroundPermissionsAsync()
+      : await Location.getForegroundPermissionsAsync();
+    return granted;
+  },
+  async getFix({ canPrompt }) {
+    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: canPrompt };
+    return toFix(await Location.getCurrentPositionAsync(options));
+  },
+};

@@ -1,0 +1,43 @@
+import { baseApi, createCallableQuery } from './baseApi';
+import { defineLiveQuery } from './liveQuery';
+
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useGetProfileQuery,
+  useSetUpProfileMutation,
+  useUpdateProfileMutation,
+  useGetContactsQuery,
+  useSaveContactsMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    requestCode: build.mutation({ query: createCallableQuery('requestCode') }),
+    verifyCode: build.mutation({
+      query: (input) => async (services) => {
+        const { token } = await services.callFunction('verifyCode', input);
+        await services.auth.signIn(token);
+      },
+    }),
+    getProfile: build.query(
+      defineLiveQuery(
+        ({ accounts }, { userId }, observer) => accounts.watchProfile(userId, observer),
+        { isPersisted: true },
+      ),
+    ),
+    setUpProfile: build.mutation({
+      query: (values) => (services, userId) => services.accounts.setUpProfile(userId, values),
+    }),
+    updateProfile: build.mutation({
+      query: (changes) => (services, userId) => services.accounts.updateProfile(userId, changes),
+    }),
+    getContacts: build.query(
+      defineLiveQuery(
+        ({ accounts }, { userId }, observer) => accounts.watchContacts(userId, observer),
+        { isPersisted: true },
+      ),
+    ),
+    saveContacts: build.mutation({
+      query: (contacts) => (services, userId) => services.accounts.saveContacts(userId, contacts),
+    }),
+  }),
+});

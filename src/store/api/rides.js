@@ -1,0 +1,28 @@
+import { baseApi, createCallableQuery } from './baseApi';
+import { defineLiveQuery } from './liveQuery';
+
+export const {
+  useSearchRidesQuery,
+  useLazySearchRidesQuery,
+  usePublishRideMutation,
+  useGetOfferedRidesQuery,
+  useGetRideBookingsQuery,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    searchRides: build.query({
+      query: createCallableQuery('searchRides'),
+      providesTags: ['SearchResults'],
+    }),
+    publishRide: build.mutation({ query: createCallableQuery('publishRide') }),
+    getOfferedRides: build.query(
+      defineLiveQuery(({ rides }, { userId }, observer) =>
+        rides.watchOfferedRides(userId, observer),
+      ),
+    ),
+    getRideBookings: build.query(
+      defineLiveQuery(({ rides }, { userId, arg: rideId }, observer) =>
+        rides.watchRideBookings(userId, rideId, observer),
+      ),
+    ),
+  }),
+});

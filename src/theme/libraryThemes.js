@@ -1,0 +1,45 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export function buildPaperTheme(palette) {
+  const baseTheme = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.gold,
+      background: palette.card,
+      surface: palette.card,
+      surfaceVariant: palette.divider,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.hint,
+      outline: palette.outline,
+      error: palette.danger,
+      backdrop: palette.backdrop,
+      inverseSurface: palette.text,
+      inverseOnSurface: palette.page,
+    },
+  };
+}
+
+export const buildNavigationTheme = (palette) => ({
+  ...DefaultTheme,
+  dark: palette.isDark,
+  colors: {
+    primary: palette.gold,
+    background: palette.page,
+    card: palette.page,
+    text: palette.text,
+    border: palette.divider,
+    notification: palette.dangerFill,
+  },
+});
+
+export const buildGoogleMapStyle = (palette) => [
+  { elementType: 'geometry', stylers: [{ color: palette.mapGround }] },
+  { elementType: 'labels.text.fill', stylers: [{ color: palette.text }] },
+  { elementType: 'labels.text.stroke', stylers: [{ color: palette.mapGround }] },
+  { elementType: 'labels.icon', stylers: [{ saturation: -100 }] },
+  { featureType: 'road', elementType: 'geometry', stylers: [{ color: palette.mapRoad }] },
+  { featureType: 'water', elementType: 'geometry', stylers: [{ color: palette.mapWater }] },
+];

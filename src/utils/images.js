@@ -1,0 +1,1 @@
+export const toJpegDataUrl = (base64) => `data:image/jpeg;base64,${base64}`;

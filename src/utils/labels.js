@@ -1,0 +1,23 @@
+export const VEHICLE_ICONS = { bike: 'motorbike', car: 'car' };
+
+export const VEHICLE_OPTIONS = [
+  { value: 'bike', label: 'Bike', icon: VEHICLE_ICONS.bike },
+  { value: 'car', label: 'Car', icon: VEHICLE_ICONS.car },
+];
+
+export const GENDER_OPTIONS = [
+  { value: 'female', label: 'Female' },
+  { value: 'male', label: 'Male' },
+  { value: 'other', label: 'Other' },
+];
+
+export const GENDER_PREFERENCE_OPTIONS = [
+  { value: 'any', label: 'Any' },
+  { value: 'female', label: 'Female' },
+  { value: 'male', label: 'Male' },
+];
+
+export const formatGender = (gender) => GENDER_OPTIONS.find(({ value }) => value === gender)?.label;
+export const formatVehicle = ({ colour, model }) => `${colour} ${model}`;
+export const formatRating = (rating) => (rating === null ? 'New' : `★ ${rating.toFixed(1)}`);
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
