@@ -1,0 +1,26 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createCoreServices } from '../../src/services/coreServices';
+import { createFirebase } from '../../src/services/firebase/app';
+import { connectEmulators, DEV_FIREBASE_OPTIONS } from '../connectEmulators';
+import { DateTimeInput } from './DateTimeInput';
+import { LeafletMap } from './LeafletMap';
+import { simulatedLocation } from './simulatedLocation';
+
+export function createDevServices() {
+  const emulatorHost = window.location.hostname;
+  const firebase = createFirebase(DEV_FIREBASE_OPTIONS, browserLocalPersistence);
+  connectEmulators(firebase, emulatorHost);
+
+  return {
+    ...createCoreServices(firebase),
+    emulatorHost,
+    contacts: {
+      pickContact: async () => ({ name: 'Amma', phones: ['040 2345 6789', '098480 12345'] }),
+    },
+    location: simulatedLocation,
+    openCheckout: (url) => window.open(url, '_blank', 'noopener'),
+    linkPrefixes: [],
+    MapView: LeafletMap,
+    DateTimePicker: DateTimeInput,
+  };
+}

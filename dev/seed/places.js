@@ -1,0 +1,18 @@
+export const PLACES = {
+  ameerpet: { label: 'Ameerpet', lat: 17.4375, lng: 78.4483 },
+  begumpet: { label: 'Begumpet', lat: 17.4447, lng: 78.4756 },
+  hitecCity: { label: 'HITEC City', lat: 17.4474, lng: 78.3762 },
+  gachibowli: { label: 'Gachibowli', lat: 17.4269, lng: 78.3406 },
+  kukatpally: { label: 'Kukatpally', lat: 17.4849, lng: 78.4138 },
+  secunderabad: { label: 'Secunderabad', lat: 17.4337, lng: 78.5016 },
+  mehdipatnam: { label: 'Mehdipatnam', lat: 17.3959, lng: 78.4312 },
+  benzCircle: { label: 'Benz Circle', lat: 16.4977, lng: 80.654 },
+  mangalagiri: { label: 'Mangalagiri', lat: 16.4307, lng: 80.5681 },
+  mvpColony: { label: 'MVP Colony', lat: 17.7419, lng: 83.3356 },
+  rushikonda: { label: 'Rushikonda IT Park', lat: 17.8106, lng: 83.3893 },
+  kakinada: { label: 'Kakinada', lat: 16.9891, lng: 82.2475 },
+  amalapuram: { label: 'Amalapuram', lat: 16.5787, lng: 82.0061 },
+  yanam: { label: 'Yanam', lat: 16.73308, lng: 82.21364 },
+  bengaluru: { label: 'Bengaluru', lat: 12.9716, lng: 77.5946 },
+  chennai: { label: 'Chennai', lat: 13.0878, lng: 80.2785 },
+};

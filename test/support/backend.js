@@ -1,0 +1,140 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { EMULATOR_ENVIRONMENT } from '../../dev/emulators.js';
+import { PLACES } from '../../dev/seed/places.js';
+import { seedMember } from '../../dev/seed/seedDatabase.js';
+import { serializeDatetimes } from '../../functions/domain/datetimeFields.js';
+import { getFareRange } from '../../functions/domain/fares.js';
+import { getDistanceKm } from '../../functions/domain/geo.js';
+import { HOUR_MS } from '../../functions/domain/limits.js';
+import { createCallables } from '../../functions/handlers/callables.js';
+import { runJobs } from '../../functions/jobs/index.js';
+import { readRecord, readRecords } from '../../functions/services/records.js';
+import { listTextsSentTo } from '../fakes/outbox.js';
+
+/** 3 km, so ₹40 is a valid fare. */
+export const TRIP = { from: PLACES.ameerpet, to: PLACES.begumpet };
+export const CAR = {
+  type: 'car',
+  seats: 4,
+  model: 'Maruti Swift',
+  colour: 'White',
+  plate: 'TS 09 EA 1234',
+};
+
+export const getMaxFare = ({ from, to }) => getFareRange(getDistanceKm(from, to)).max;
+
+/** Calls the real handlers in this process, against the emulators, to arrange and inspect state. */
+export class TestBackend {
+  constructor(context) {
+    Object.assign(this, context, { context, callables: createCallables(context) });
+  }
+
+  async clearData() {
+    const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = EMULATOR_ENVIRONMENT;
+    const projectPath = `emulator/v1/projects/${this.auth.app.options.projectId}`;
+    await fetch(`http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`, {
+      method: 'DELETE',
+    });
+    await fetch(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`, {
+      method: 'DELETE',
+    });
+  }
+
+  callAs(user, name, input, headers = {}) {
+    const rawRequest = { headers, socket: { remoteAddress: '127.0.0.1' } };
+    return this.callables[name].run({ auth: user && { uid: user.id }, data: input, rawRequest });
+  }
+
+  readRecord = (path) => readRecord(this.db.doc(path));
+  listRecords = (collection) => readRecords(this.db.collection(collection));
+  readRide = ({ id }) => this.readRecord(`rides/${id}`);
+  readBooking = ({ id }) => this.readRecord(`bookings/${id}`);
+  readUser = ({ id }) => this.readRecord(`users/${id}`);
+  listMessages = (recipient) => listTextsSentTo(this.db, recipient);
+  runJobs = (jobs) => runJobs(this.context, jobs);
+
+  async readLatestCode(phone) {
+    const [text] = await this.listMessages(phone);
+    return text.slice(0, 6);
+  }
+
+  createRider(overrides) {
+    const phone = `+918${randomInt(1e8, 1e9)}`;
+    return seedMember(this.context, {
+      id: randomUUID(),
+      phone,
+      name: 'Test Rider',
+      gender: 'female',
+      ...overrides,
+    });
+  }
+
+  createPilot(overrides) {
+    return this.createRider({
+      name: 'Test Pilot',
+      gender: 'male',
+      vehicle: CAR,
+      vehicleId: randomUUID(),
+      ...overrides,
+    });
+  }
+
+  async buildOffer(pilot, overrides) {
+    const departAt = (await this.clock.now()) + 3 * HOUR_MS;
+    const defaults = { requestId: randomUUID(), vehicleId: pilot.vehicleId, ...TRIP, departAt };
+    return serializeDatetimes({
+      ...defaults,
+      seats: 3,
+      farePerSeat: 4000,
+      genderPref: 'any',
+      ...overrides,
+    });
+  }
+
+  async buildSearch(overrides) {
+    const departAt = (await this.clock.now()) + 3 * HOUR_MS;
+    return serializeDatetimes({
+      ...TRIP,
+      departAt,
+      vehicleType: 'car',
+      seats: 1,
+      genderPref: 'any',
+      ...overrides,
+    });
+  }
+
+  async publishRide(pilot, overrides) {
+    const { rideIds } = await this.callAs(
+      pilot,
+      'publishRide',
+      await this.buildOffer(pilot, overrides),
+    );
+    return this.readRide({ id: rideIds[0] });
+  }
+
+  async searchRides(rider, overrides) {
+    return (await this.callAs(rider, 'searchRides', await this.buildSearch(overrides))).rides;
+  }
+
+  async holdSeats(rider, ride, overrides) {
+    const input = { requestId: randomUUID(), rideId: ride.id, seats: 1, ...TRIP, ...overrides };
+    const { bookingId } = await this.callAs(rider, 'bookRide', input);
+    return this.readBooking({ id: bookingId });
+  }
+
+  /** Returns the id of the payment. */
+  async startCheckout(booking, method = 'upi') {
+    await this.callAs({ id: booking.riderId }, 'startCheckout', { bookingId: booking.id, method });
+    return (await this.readBooking(booking)).payment.id;
+  }
+
+  async payBooking(booking, outcome = { status: 'succeeded' }) {
+    await this.payments.finishCheckout(await this.startCheckout(booking), outcome);
+    await this.callAs({ id: booking.riderId }, 'syncPayment', { bookingId: booking.id });
+    return this.readBooking(booking);
+  }
+
+  async createPaidBooking(rider, ride, overrides) {
+    return this.payBooking(await this.holdSeats(rider, ride, overrides));
+  }
+}
