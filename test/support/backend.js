@@ -53,6 +53,22 @@ export class TestBackend {
   listMessages = (recipient) => listTextsSentTo(this.db, recipient);
   runJobs = (jobs) => runJobs(this.context, jobs);
 
+  /** Returns every document of the product by path, subcollections included. */
+  async dumpDatabase(parent = this.db) {
+    const documents = {};
+    const collections = (await parent.listCollections()).filter(({ id }) => !id.startsWith('fake'));
+    for (const collection of collections) {
+      for (const reference of await collection.listDocuments()) {
+        Object.assign(
+          documents,
+          { [reference.path]: await readRecord(reference) },
+          await this.dumpDatabase(reference),
+        );
+      }
+    }
+    return documents;
+  }
+
   async readLatestCode(phone) {
     const [text] = await this.listMessages(phone);
     return text.slice(0, 6);

@@ -1,0 +1,93 @@
+import { ACTIVE_USER, isAllowed, setUpRules } from './rulesSuite.js';
+
+const { getClient, seedDocuments } = setUpRules();
+
+const READ = ['get', 'list'];
+const ALL = [...READ, 'update', 'delete', 'create'];
+const SERVER_ONLY_COLLECTIONS = [
+  'signInCodes',
+  'signInCallers',
+  'payments',
+  'refunds',
+  'series',
+  'rides/trip/riders',
+];
+
+// `owner` and `suspended` act on their own document; the other actors on the owner's.
+const COLLECTIONS = [
+  {
+    name: 'users',
+    ownerField: 'id',
+    getId: (userId) => userId,
+    data: ACTIVE_USER,
+    update: { name: 'Ravi' },
+    allowed: { owner: [...READ, 'update'], suspended: READ, verifier: READ },
+  },
+  {
+    name: 'emergencyContacts',
+    ownerField: 'userId',
+    getId: (userId) => `${userId}_0`,
+    data: { name: 'Amma', phone: '+919848012345' },
+    update: { name: 'Nanna' },
+    allowed: { owner: ALL, suspended: READ },
+  },
+  {
+    name: 'vehicles',
+    ownerField: 'ownerId',
+    allowed: { owner: READ, suspended: READ, verifier: READ },
+  },
+  { name: 'rides', ownerField: 'pilotId', allowed: { owner: READ, suspended: READ } },
+  {
+    name: 'bookings',
+    ownerField: 'riderId',
+    data: { pilotId: 'pilot' },
+    allowed: { owner: READ, suspended: READ },
+  },
+  {
+    name: 'bookings',
+    ownerField: 'pilotId',
+    data: { riderId: 'rider' },
+    allowed: { owner: READ, suspended: READ },
+  },
+  ...SERVER_ONLY_COLLECTIONS.map((name) => ({ name, ownerField: 'userId', allowed: {} })),
+];
+
+describe.each(COLLECTIONS)(
+  '$name, owned through $ownerField',
+  ({ name, ownerField, getId, data, update = {}, allowed }) => {
+    test.each(['owner', 'member', 'verifier', 'suspended', 'signedOut'])(
+      '%s has exactly the listed access',
+      async (actor) => {
+        const ownerId = actor === 'suspended' ? actor : 'owner';
+        const document = { ...data, [ownerField]: ownerId };
+        const collection = getClient(actor).collection(name);
+        const reference = collection.doc(
+          getId?.(ownerId) ?? '11111111-1111-4111-8111-111111111111',
+        );
+        const operations = {
+          get: () => reference.get(),
+          list: () =>
+            collection.where(name === 'users' ? '__name__' : ownerField, '==', ownerId).get(),
+          update: () => reference.update(update),
+          delete: () => reference.delete(),
+          create: () =>
+            seedDocuments({ [reference.path]: null }).then(() => reference.set(document)),
+        };
+        await seedDocuments({ 'rides/trip': { pilotId: ownerId, status: 'in_progress' } });
+        await seedDocuments({
+          [reference.path]:
+            name === 'users' && actor === 'suspended' ? { ...document, status: actor } : document,
+        });
+
+        const actual = [];
+        for (const operation of ALL)
+          if (await isAllowed(operations[operation]())) actual.push(operation);
+        expect(actual).toEqual(allowed[actor] ?? []);
+      },
+    );
+
+    test('a member cannot list the whole collection', async () => {
+      expect(await isAllowed(getClient('member').collection(name).get())).toBe(false);
+    });
+  },
+);
