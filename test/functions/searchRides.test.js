@@ -105,13 +105,11 @@ test.each([
 test('finds exactly what brute force finds', async () => {
   const offsets = fc.integer({ min: -150, max: 150 }).map((value) => value / 1e4);
   const definePlacesAround = (lat, lng) =>
-    fc
-      .tuple(offsets, offsets)
-      .map(([latOffset, lngOffset]) => ({
-        lat: lat + latOffset,
-        lng: lng + lngOffset,
-        label: 'Stop',
-      }));
+    fc.tuple(offsets, offsets).map(([latOffset, lngOffset]) => ({
+      lat: lat + latOffset,
+      lng: lng + lngOffset,
+      label: 'Stop',
+    }));
   const trips = fc.noBias(
     fc.record({
       // Both centres are corners of the search grid.
