@@ -1,4 +1,5 @@
 import { formatRupees } from './fares.js';
+import { REFUSAL_MESSAGES } from './refusals.js';
 import { formatCount } from './text.js';
 import { formatDateTime } from './time.js';
 
@@ -47,4 +48,16 @@ export const buildSurplusRefundMessage = (booking, amount) => ({
   category: 'bookings',
   title: `We are refunding ${formatRupees(amount)}`,
   body: `This payment could not be used for ${describeTrip(booking)}.`,
+});
+
+export const buildSeriesStoppedMessage = ({ from, to }) => ({
+  category: 'bookings',
+  title: 'Your repeating ride has stopped',
+  body: `${from.label} to ${to.label}. ${REFUSAL_MESSAGES.out_of_area}`,
+});
+
+export const buildSkippedRideMessage = ({ departAt }) => ({
+  category: 'bookings',
+  title: 'A repeating ride was skipped',
+  body: `You already offer a ride around ${formatDateTime(departAt)}.`,
 });

@@ -38,6 +38,18 @@ export class RideAggregate {
     }
   }
 
+  /** Cancels every booking that is not picked up, with a full refund. */
+  refundWaitingRiders(cause) {
+    for (const booking of this.listBookings('pending_payment', 'confirmed')) {
+      this.cancelBooking(booking, { ...cause, refundAmount: booking.paidAmount });
+    }
+  }
+
+  cancelRide(cause) {
+    Object.assign(this.ride, { status: 'cancelled', cancelReason: cause.reason });
+    this.refundWaitingRiders(cause);
+  }
+
   addRefund(booking, { kind, paymentId, amount }) {
     if (amount === 0) return;
     const refund = { id: this.createId(), kind, amount, state: 'due' };

@@ -2,13 +2,21 @@ import { requestCodeSchema, verifyCodeSchema } from '../domain/schemas/account.j
 import {
   bookingIdSchema,
   bookRideSchema,
+  cancelBookingSchema,
   startCheckoutSchema,
 } from '../domain/schemas/bookings.js';
-import { publishRideSchema, searchRidesSchema } from '../domain/schemas/rides.js';
+import {
+  publishRideSchema,
+  rideIdSchema,
+  searchRidesSchema,
+  seriesIdSchema,
+} from '../domain/schemas/rides.js';
 import { bookRide } from '../services/bookings.js';
+import { cancelBooking, cancelRide, quoteCancellation } from '../services/cancellations.js';
 import { startCheckout, syncPayment } from '../services/checkout.js';
 import { publishRide } from '../services/offers.js';
 import { searchRides } from '../services/search.js';
+import { stopSeries } from '../services/series.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
 import { defineCallable } from './defineCallable.js';
 
@@ -22,6 +30,11 @@ export const CALLABLES = {
   bookRide: { schema: bookRideSchema, service: bookRide },
   startCheckout: { schema: startCheckoutSchema, service: startCheckout },
   syncPayment: { schema: bookingIdSchema, service: syncPayment },
+
+  quoteCancellation: { schema: bookingIdSchema, service: quoteCancellation },
+  cancelBooking: { schema: cancelBookingSchema, service: cancelBooking },
+  cancelRide: { schema: rideIdSchema, service: cancelRide },
+  stopSeries: { schema: seriesIdSchema, service: stopSeries },
 };
 
 export function createCallables(context) {

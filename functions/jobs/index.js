@@ -1,10 +1,14 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../domain/backend.js';
 import { pollPayments, retryRefunds, sweepHolds } from './payments.js';
+import { cancelOverdueRides, resumeStoppingSeries, topUpDueSeries } from './rides.js';
 
-const FREQUENT_JOBS = { sweepHolds, pollPayments, retryRefunds };
+const FREQUENT_JOBS = { sweepHolds, cancelOverdueRides, resumeStoppingSeries };
+// Scheduled separately, so that a slow payment processor delays no other job.
+const PAYMENT_JOBS = { pollPayments, retryRefunds };
+const HOURLY_JOBS = { topUpDueSeries };
 
-export const ALL_JOBS = { ...FREQUENT_JOBS };
+export const ALL_JOBS = { ...FREQUENT_JOBS, ...PAYMENT_JOBS, ...HOURLY_JOBS };
 
 /** Runs each job as `job(context, now)`. A failed job does not prevent the following ones. */
 export async function runJobs(context, jobs = ALL_JOBS) {
@@ -23,5 +27,7 @@ export function createScheduledJobs(context) {
     );
   return {
     frequentJobs: scheduleJobs('every 1 minutes', FREQUENT_JOBS),
+    paymentJobs: scheduleJobs('every 1 minutes', PAYMENT_JOBS),
+    hourlyJobs: scheduleJobs('every 60 minutes', HOURLY_JOBS),
   };
 }

@@ -7,7 +7,7 @@ import { deriveId, readRecord } from './records.js';
 import {
   buildRide,
   createRides,
-  hasOverlappingRide,
+  filterOverlappingRides,
   readVerifiedPilotAndVehicle,
 } from './rideCreation.js';
 import { buildSeriesRide, createSeries } from './series.js';
@@ -33,10 +33,7 @@ function buildOfferRides(offerId, { offer, pilot, vehicle, now }) {
 }
 
 async function assertNoOverlap(context, transaction, rides) {
-  const overlaps = await Promise.all(
-    rides.map((ride) => hasOverlappingRide(context, transaction, ride)),
-  );
-  const overlappingRide = rides[overlaps.indexOf(true)];
+  const [overlappingRide] = await filterOverlappingRides(context, transaction, rides);
   if (overlappingRide) {
     const message = `You already offer a ride around ${formatDateTime(overlappingRide.departAt)}.`;
     throw new Refusal('ride_overlaps', { field: 'departAt', message });

@@ -19,13 +19,17 @@ export const readRecords = async (query, transaction) =>
 export const hasRecords = async (query, transaction) =>
   !(await fetchSnapshot(query.limit(1), transaction)).empty;
 
-/** Yields the records of `query`, reading the next page only when the consumer reaches it. */
-export async function* iterateRecords(query, { pageSize = 100, maxPages = Infinity } = {}) {
+/** Yields the snapshots of `query`, reading the next page only when the consumer reaches it. */
+export async function* iterateSnapshots(query, { pageSize = 100, maxPages = Infinity } = {}) {
   let pageQuery = query.limit(pageSize);
   for (let pageIndex = 0; pageIndex < maxPages; pageIndex += 1) {
     const { docs } = await pageQuery.get();
-    yield* docs.map(decodeSnapshot);
+    yield* docs;
     if (docs.length < pageSize) return;
     pageQuery = pageQuery.startAfter(docs.at(-1));
   }
+}
+
+export async function* iterateRecords(query, pagination) {
+  for await (const snapshot of iterateSnapshots(query, pagination)) yield decodeSnapshot(snapshot);
 }

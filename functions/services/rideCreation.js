@@ -50,7 +50,7 @@ export function buildRide({ id, seriesId = null, offer, departAt, pilot, vehicle
   };
 }
 
-export function hasOverlappingRide({ db }, transaction, ride) {
+function hasOverlappingRide({ db }, transaction, ride) {
   const query = db
     .collection('rides')
     .where('pilotId', '==', ride.pilotId)
@@ -58,6 +58,14 @@ export function hasOverlappingRide({ db }, transaction, ride) {
     .where('arriveAt', '>', new Date(ride.departAt))
     .where('departAt', '<', new Date(ride.arriveAt));
   return hasRecords(query, transaction);
+}
+
+/** Returns those of the unsaved `rides` that overlap a stored ride of the same pilot. */
+export async function filterOverlappingRides(context, transaction, rides) {
+  const overlaps = await Promise.all(
+    rides.map((ride) => hasOverlappingRide(context, transaction, ride)),
+  );
+  return rides.filter((_ride, index) => overlaps[index]);
 }
 
 export function createRides(context, transaction, rides) {

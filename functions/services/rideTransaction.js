@@ -93,3 +93,10 @@ export async function updateRide(context, target, mutate) {
 
 export const updateBooking = (context, { id, rideId }, mutate) =>
   updateRide(context, { rideId, bookingId: id }, mutate);
+
+export function updateOwnRide(context, pilotId, rideId, mutate) {
+  return updateRide(context, { rideId }, (scope) => {
+    if (scope.aggregate.ride.pilotId !== pilotId) throw new Refusal('not_found');
+    return mutate(scope);
+  });
+}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/ui';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { UpcomingScreen } from '../screens/home/UpcomingScreen';
 import { OfferRideScreen } from '../screens/offer/OfferRideScreen';
@@ -22,6 +23,7 @@ const TABS = [
     component: OfferRideScreen,
     isPilotOnly: true,
   },
+  { name: 'History', title: 'History', icon: 'history', component: HistoryScreen },
 ];
 
 export function HomeTabs() {

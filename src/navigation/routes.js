@@ -6,6 +6,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { BookingConfirmedScreen } from '../screens/booking/BookingConfirmedScreen';
 import { PaymentScreen } from '../screens/booking/PaymentScreen';
+import { ReceiptScreen } from '../screens/history/ReceiptScreen';
 import { OfferedRidesScreen } from '../screens/offer/OfferedRidesScreen';
 import { RideDetailScreen } from '../screens/search/RideDetailScreen';
 import { SearchResultsScreen } from '../screens/search/SearchResultsScreen';
@@ -19,6 +20,7 @@ const MEMBER_ROUTES = {
   RideDetail: RideDetailScreen,
   Payment: PaymentScreen,
   BookingConfirmed: BookingConfirmedScreen,
+  Receipt: ReceiptScreen,
   OfferedRides: OfferedRidesScreen,
 };
 

@@ -21,3 +21,12 @@ export const formatGender = (gender) => GENDER_OPTIONS.find(({ value }) => value
 export const formatVehicle = ({ colour, model }) => `${colour} ${model}`;
 export const formatRating = (rating) => (rating === null ? 'New' : `★ ${rating.toFixed(1)}`);
 export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+
+export const WEEKDAY_OPTIONS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map(
+  (label, index) => ({ value: index + 1, label }),
+);
+
+export const formatWeekdays = (weekdays) =>
+  WEEKDAY_OPTIONS.filter(({ value }) => weekdays.includes(value))
+    .map(({ label }) => label)
+    .join(', ');

@@ -36,6 +36,12 @@ export class AppDriver {
     await this.page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
   }
 
+  async openOfferedRides(login) {
+    await this.openAs(login);
+    await this.chooseOption('Owner-pilot');
+    await this.pressButton('My offered rides');
+  }
+
   async setOffline(isOffline) {
     await this.page.context().setOffline(isOffline);
     // NetInfo listens for this event, which Chromium's offline emulation does not always fire.

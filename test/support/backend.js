@@ -7,6 +7,7 @@ import { getFareRange } from '../../functions/domain/fares.js';
 import { getDistanceKm } from '../../functions/domain/geo.js';
 import { HOUR_MS } from '../../functions/domain/limits.js';
 import { createCallables } from '../../functions/handlers/callables.js';
+import { createPaymentWebhook } from '../../functions/handlers/paymentWebhook.js';
 import { runJobs } from '../../functions/jobs/index.js';
 import { readRecord, readRecords } from '../../functions/services/records.js';
 import { listTextsSentTo } from '../fakes/outbox.js';
@@ -148,6 +149,20 @@ export class TestBackend {
     await this.payments.finishCheckout(await this.startCheckout(booking), outcome);
     await this.callAs({ id: booking.riderId }, 'syncPayment', { bookingId: booking.id });
     return this.readBooking(booking);
+  }
+
+  /** Delivers a webhook request to the real handler and returns its HTTP status. */
+  async deliverWebhook({ body, ...request }) {
+    let status;
+    const response = { sendStatus: (code) => (status = code) };
+    await createPaymentWebhook(this.context)({ ...request, rawBody: Buffer.from(body) }, response);
+    return status;
+  }
+
+  /** Returns the amounts that the processor has refunded or is refunding. */
+  async listRefundedAmounts() {
+    const refunds = await this.listRecords('fakeRefunds');
+    return refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount);
   }
 
   async createPaidBooking(rider, ride, overrides) {

@@ -18,3 +18,8 @@ export const startCheckoutSchema = defineObject({
   bookingId,
   method: z.enum(PAYMENT_METHODS, 'Choose card or UPI.'),
 });
+
+export const cancelBookingSchema = defineObject({
+  bookingId,
+  expectedRefund: z.nullish(z.int('expectedRefund must be whole paise.')),
+});

@@ -9,7 +9,7 @@ export function BookingListItem({ booking }) {
   const navigation = useNavigation();
   const isUnpaid = booking.status === 'pending_payment';
   const openBooking = () =>
-    navigation.navigate(isUnpaid ? 'Payment' : 'BookingConfirmed', { bookingId: booking.id });
+    navigation.navigate(isUnpaid ? 'Payment' : 'Receipt', { bookingId: booking.id });
 
   return (
     <BookingCard testID="booking" booking={booking} onPress={openBooking}>

@@ -14,6 +14,7 @@ export function Screen({
   kind = 'stack',
   onBack,
   headerAction,
+  toolbar,
   footer,
   isScrollable = true,
   children,
@@ -46,6 +47,7 @@ export function Screen({
             {headerAction}
           </Row>
           <OfflineBanner />
+          {toolbar}
         </Column>
         {isScrollable ? (
           <ScrollView

@@ -3,13 +3,18 @@ import { formatFareRange, getFareRange } from '../../../functions/domain/fares.j
 import { getOfferRoute } from '../../../functions/domain/offers.js';
 import { measureRouteKm } from '../../../functions/domain/routes.js';
 import { useOfferForm } from '../../hooks/useOfferForm';
-import { GENDER_PREFERENCE_OPTIONS, joinDetails, VEHICLE_ICONS } from '../../utils/labels';
+import {
+  GENDER_PREFERENCE_OPTIONS,
+  joinDetails,
+  VEHICLE_ICONS,
+  WEEKDAY_OPTIONS,
+} from '../../utils/labels';
 import { DepartureField } from '../form/DepartureField';
 import { FormField } from '../form/FormField';
 import { SubmitButton } from '../form/SubmitButton';
 import { Screen } from '../layout/Screen';
 import { PlaceField } from '../place/PlaceField';
-import { ChoiceField, Stepper, TextField } from '../ui';
+import { ChoiceField, MultiChoiceField, Stepper, TextField } from '../ui';
 import { RouteField } from './RouteField';
 
 const LABEL_HINT = 'Anyone who searches sees this name, so leave out your door number.';
@@ -86,6 +91,14 @@ export function OfferForm({ vehicles, screenProps }) {
         name="genderPref"
         label="Riders' gender"
         options={GENDER_PREFERENCE_OPTIONS}
+      />
+      <FormField
+        as={MultiChoiceField}
+        control={control}
+        name="repeatDays"
+        label="Repeat on"
+        hint="Optional. The ride is offered only on these days, from the date above."
+        options={WEEKDAY_OPTIONS}
       />
     </Screen>
   );

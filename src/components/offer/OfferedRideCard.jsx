@@ -1,10 +1,13 @@
 import { formatRupees } from '../../../functions/domain/fares.js';
 import { summarizeRide } from '../../../functions/domain/projections.js';
+import { isRideUnstarted } from '../../../functions/domain/statuses.js';
 import { formatCount } from '../../../functions/domain/text.js';
 import { formatDateTime } from '../../../functions/domain/time.js';
+import { formatWeekdays } from '../../utils/labels';
 import { RouteSummary } from '../ride/RouteSummary';
 import { VehicleSummary } from '../ride/VehicleSummary';
 import { Badge, Card, DetailRow, Divider, Row, Text } from '../ui';
+import { RideActions } from './RideActions';
 import { RideBookings } from './RideBookings';
 
 const BADGE_BY_STATUS = {
@@ -29,6 +32,7 @@ export function OfferedRideCard({ ride }) {
         label={`${ride.seatsLeft} of ${formatCount(ride.seatsTotal, 'seat')} left`}
         value={`${formatRupees(ride.farePerSeat)} per seat`}
       />
+      {ride.repeatDays && <DetailRow label="Repeats" value={formatWeekdays(ride.repeatDays)} />}
       <Divider />
       {ride.hasPaidBookings ? (
         <RideBookings ride={ride} />
@@ -37,6 +41,7 @@ export function OfferedRideCard({ ride }) {
           No paid bookings
         </Text>
       )}
+      {isRideUnstarted(ride) && <RideActions ride={ride} />}
     </Card>
   );
 }

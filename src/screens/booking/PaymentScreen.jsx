@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { BookingCard } from '../../components/booking/BookingCard';
+import { CancelBookingButton } from '../../components/booking/CancelBookingButton';
 import { FareBreakdown } from '../../components/booking/FareBreakdown';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
 import { PaymentActions } from '../../components/booking/PaymentActions';
@@ -35,6 +36,7 @@ export function PaymentScreen({ navigation, route }) {
               Cancel more than 60 minutes before departure for a full refund, or later for 50%. You
               pay on the payment service’s own page.
             </Text>
+            {booking.status === 'pending_payment' && <CancelBookingButton bookingId={bookingId} />}
           </>
         )}
       </QueryState>

@@ -1,9 +1,29 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
 import {
   ACTIVE_BOOKING_STATUSES,
   ACTIVE_RIDE_STATUSES,
 } from '../../../functions/domain/statuses.js';
 import { watchDocument, watchQuery } from './listeners';
+
+/** Limits `baseQuery` to the `size` latest departures before `cursor`. */
+function queryPage(baseQuery, { cursor, size }) {
+  const page = query(
+    baseQuery,
+    orderBy('departAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(size),
+  );
+  return cursor ? query(page, startAfter(new Date(cursor.departAt), cursor.id)) : page;
+}
 
 export function createRideRepository(db) {
   const queryRiderBookings = (userId, statuses) =>
@@ -22,6 +42,13 @@ export function createRideRepository(db) {
         query(queryRiderBookings(userId, ACTIVE_BOOKING_STATUSES), orderBy('departAt')),
         observer,
       ),
+    watchBookingPage: (userId, page, observer) =>
+      watchQuery(
+        queryPage(query(collection(db, 'bookings'), where('riderId', '==', userId)), page),
+        observer,
+      ),
+    watchPastRidePage: (userId, page, observer) =>
+      watchQuery(queryPage(queryPilotRides(userId, ['completed', 'cancelled']), page), observer),
     watchOfferedRides: (userId, observer) =>
       watchQuery(
         query(queryPilotRides(userId, ACTIVE_RIDE_STATUSES), orderBy('departAt')),

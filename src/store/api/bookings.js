@@ -3,6 +3,9 @@ import { defineLiveQuery } from './liveQuery';
 
 export const {
   useBookRideMutation,
+  useQuoteCancellationQuery,
+  useCancelBookingMutation,
+  useGetBookingPageQuery,
   useOpenCheckoutMutation,
   useSyncPaymentMutation,
   useGetBookingQuery,
@@ -21,6 +24,16 @@ export const {
       },
     }),
     syncPayment: build.mutation({ query: createCallableQuery('syncPayment') }),
+    quoteCancellation: build.query({
+      query: createCallableQuery('quoteCancellation'),
+      keepUnusedDataFor: 0,
+    }),
+    cancelBooking: build.mutation({ query: createCallableQuery('cancelBooking') }),
+    getBookingPage: build.query(
+      defineLiveQuery(({ rides }, { userId, arg: page }, observer) =>
+        rides.watchBookingPage(userId, page, observer),
+      ),
+    ),
     getBooking: build.query(
       defineLiveQuery(({ rides }, { arg: bookingId }, observer) =>
         rides.watchBooking(bookingId, observer),

@@ -9,7 +9,7 @@ import { baseApi } from './baseApi';
  */
 export function defineLiveQuery(subscribe, { isPersisted = false } = {}) {
   const unsubscribeByKey = new Map();
-  const getListenerKey = (state, arg) => `${selectUserId(state)}/${arg}`;
+  const getListenerKey = (state, arg) => `${selectUserId(state)}/${JSON.stringify(arg)}`;
 
   function closeListener(key) {
     unsubscribeByKey.get(key)?.();

@@ -5,6 +5,9 @@ export const {
   useSearchRidesQuery,
   useLazySearchRidesQuery,
   usePublishRideMutation,
+  useCancelRideMutation,
+  useStopSeriesMutation,
+  useGetPastRidePageQuery,
   useGetOfferedRidesQuery,
   useGetRideBookingsQuery,
 } = baseApi.injectEndpoints({
@@ -14,6 +17,13 @@ export const {
       providesTags: ['SearchResults'],
     }),
     publishRide: build.mutation({ query: createCallableQuery('publishRide') }),
+    cancelRide: build.mutation({ query: createCallableQuery('cancelRide') }),
+    stopSeries: build.mutation({ query: createCallableQuery('stopSeries') }),
+    getPastRidePage: build.query(
+      defineLiveQuery(({ rides }, { userId, arg: page }, observer) =>
+        rides.watchPastRidePage(userId, page, observer),
+      ),
+    ),
     getOfferedRides: build.query(
       defineLiveQuery(({ rides }, { userId }, observer) =>
         rides.watchOfferedRides(userId, observer),
