@@ -37,6 +37,15 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys();
     }
 
+    // A client that missed the acknowledgement of a create repeats it as an identical write.
+    function isResend() {
+      return request.resource.data == resource.data;
+    }
+
+    function isUuid(id) {
+      return id.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}');
+    }
+
     function isText(value, maxLength) {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
@@ -111,8 +120,53 @@ service cloud.firestore {
       allow delete: if isOwnSlot();
     }
 
+    // Documents and images are immutable, so a decision applies to exactly what the verifier saw.
+    match /verificationImages/{fileKey} {
+      function isValidImage(image) {
+        return hasExactKeys(image, ['userId', 'bytes']) && isUuid(fileKey)
+          && image.bytes is bytes && image.bytes.size() > 0 && image.bytes.size() <= 700000;
+      }
+
+      allow read: if isCaller(resource.data.userId) || isVerifier();
+      allow create: if isActiveCaller(request.resource.data.userId) && isValidImage(request.resource.data);
+      allow update: if isActiveCaller(resource.data.userId) && isResend();
+    }
+
+    match /verificationDocs/{docId} {
+      function isValidDocument(document) {
+        return hasExactKeys(document, ['userId', 'kind', 'fileKey']) && document.fileKey == docId
+          && document.kind in ['id_front', 'id_back', 'selfie', 'licence', 'rc']
+          && isCaller(getAfter(/databases/$(database)/documents/verificationImages/$(docId)).data.userId);
+      }
+
+      allow read: if isCaller(resource.data.userId) || isVerifier();
+      allow create: if isActiveCaller(request.resource.data.userId) && isValidDocument(request.resource.data);
+      allow update: if isActiveCaller(resource.data.userId) && isResend();
+    }
+
+    match /reviews/{reviewId} {
+      allow read: if isVerifier();
+    }
+
     match /vehicles/{vehicleId} {
+      // Every client write leaves the vehicle unverified and withdraws its review.
+      function isValidVehicle(vehicle) {
+        return hasExactKeys(vehicle, ['ownerId', 'type', 'model', 'colour', 'plate', 'seats', 'verified', 'review', 'lockedBy'])
+          && isCaller(vehicle.ownerId) && isUuid(vehicleId)
+          && vehicle.verified == false && vehicle.review == null && vehicle.lockedBy == []
+          && vehicle.type in ['bike', 'car'] && isText(vehicle.model, 40) && isText(vehicle.colour, 20)
+          && vehicle.plate.matches('[A-Z]{2} [0-9]{2}( [A-Z]{1,3})? [0-9]{4}|[0-9]{2} BH [0-9]{4} [A-Z]{1,2}')
+          && vehicle.seats is int && vehicle.seats >= 1 && vehicle.seats <= (vehicle.type == 'bike' ? 1 : 6);
+      }
+
+      function isOwnUnlockedVehicle() {
+        return isActiveCaller(resource.data.ownerId) && resource.data.lockedBy == [];
+      }
+
       allow read: if isCaller(resource.data.ownerId) || isVerifier();
+      allow create: if isActive() && isValidVehicle(request.resource.data);
+      allow update: if isOwnUnlockedVehicle() && isValidVehicle(request.resource.data);
+      allow delete: if isOwnUnlockedVehicle();
     }
 
     // No client writes a ride or a booking: that would bypass the service-area check.

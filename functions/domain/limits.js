@@ -22,7 +22,7 @@ export const ACCOUNT = Object.freeze({
   // Leaves 9 days of the 30-day deadline for retries of the purge job.
   purgeDelayMs: 21 * DAY_MS,
   maxReasonLength: 500,
-  maxFollows: 100,
+  queuePageSize: 25,
 });
 
 export const IMAGE = Object.freeze({

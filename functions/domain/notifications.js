@@ -61,3 +61,9 @@ export const buildSkippedRideMessage = ({ departAt }) => ({
   title: 'A repeating ride was skipped',
   body: `You already offer a ride around ${formatDateTime(departAt)}.`,
 });
+
+export const buildDecisionMessage = (subject, { state, rejectReason }) => ({
+  category: 'account',
+  title: `Your ${subject} verification was ${state}`,
+  body: rejectReason ?? 'Thank you for keeping Veldam safe.',
+});

@@ -3,6 +3,18 @@ import { SEARCH } from './limits.js';
 import { decodePolyline, encodePolyline, getRideEnds } from './routes.js';
 import { isVerified } from './statuses.js';
 
+export const DELETED_USER_ID = 'deleted';
+export const DELETED_MEMBER = Object.freeze({
+  name: 'Deleted member',
+  photoUrl: null,
+  gender: null,
+  rating: null,
+  verified: false,
+});
+
+export const hasDeletedParty = (booking) =>
+  [booking.riderId, booking.pilotId].includes(DELETED_USER_ID);
+
 /** Returns the only fields of a user that other members may see. */
 export function projectMember(user) {
   return {

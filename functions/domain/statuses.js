@@ -28,3 +28,6 @@ export const isVerifiedPilot = (user) => isVerified(user) && user.roles.includes
 export const isVerifier = (user) => user.roles.includes('verifier');
 export const isProfileComplete = (user) => Boolean(user.name && user.gender && user.dob);
 export const isSubmitted = (verification) => ['pending', 'approved'].includes(verification);
+
+export const getOtherPartyId = (booking, userId) =>
+  userId === booking.riderId ? booking.pilotId : booking.riderId;

@@ -1,4 +1,9 @@
-import { requestCodeSchema, verifyCodeSchema } from '../domain/schemas/account.js';
+import {
+  emptySchema,
+  requestCodeSchema,
+  userIdSchema,
+  verifyCodeSchema,
+} from '../domain/schemas/account.js';
 import {
   bookingIdSchema,
   bookRideSchema,
@@ -11,13 +16,27 @@ import {
   searchRidesSchema,
   seriesIdSchema,
 } from '../domain/schemas/rides.js';
+import {
+  decideReviewSchema,
+  reportBookingSchema,
+  reportIdSchema,
+  submitVerificationSchema,
+} from '../domain/schemas/verification.js';
+import {
+  clearFlag,
+  reinstateMember,
+  requestDeletion,
+  suspendMember,
+} from '../services/accountStatus.js';
 import { bookRide } from '../services/bookings.js';
 import { cancelBooking, cancelRide, quoteCancellation } from '../services/cancellations.js';
 import { startCheckout, syncPayment } from '../services/checkout.js';
 import { publishRide } from '../services/offers.js';
+import { closeReport, listReports, refundReport, reportBooking } from '../services/reports.js';
 import { searchRides } from '../services/search.js';
 import { stopSeries } from '../services/series.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
+import { decideReview, submitVerification } from '../services/verification.js';
 import { defineCallable } from './defineCallable.js';
 
 /** `access` is 'public', 'member' (the default: an active account) or 'verifier'. */
@@ -35,6 +54,18 @@ export const CALLABLES = {
   cancelBooking: { schema: cancelBookingSchema, service: cancelBooking },
   cancelRide: { schema: rideIdSchema, service: cancelRide },
   stopSeries: { schema: seriesIdSchema, service: stopSeries },
+
+  submitVerification: { schema: submitVerificationSchema, service: submitVerification },
+  reportBooking: { schema: reportBookingSchema, service: reportBooking },
+  requestDeletion: { schema: emptySchema, service: requestDeletion },
+
+  decideReview: { access: 'verifier', schema: decideReviewSchema, service: decideReview },
+  listReports: { access: 'verifier', schema: emptySchema, service: listReports },
+  refundReport: { access: 'verifier', schema: reportIdSchema, service: refundReport },
+  closeReport: { access: 'verifier', schema: reportIdSchema, service: closeReport },
+  suspendMember: { access: 'verifier', schema: userIdSchema, service: suspendMember },
+  reinstateMember: { access: 'verifier', schema: userIdSchema, service: reinstateMember },
+  clearFlag: { access: 'verifier', schema: userIdSchema, service: clearFlag },
 };
 
 export function createCallables(context) {

@@ -1,12 +1,18 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../domain/backend.js';
+import { purgeDeletedUsers, resumeAccountCancellations } from './accounts.js';
 import { pollPayments, retryRefunds, sweepHolds } from './payments.js';
 import { cancelOverdueRides, resumeStoppingSeries, topUpDueSeries } from './rides.js';
 
-const FREQUENT_JOBS = { sweepHolds, cancelOverdueRides, resumeStoppingSeries };
+const FREQUENT_JOBS = {
+  sweepHolds,
+  cancelOverdueRides,
+  resumeStoppingSeries,
+  resumeAccountCancellations,
+};
 // Scheduled separately, so that a slow payment processor delays no other job.
 const PAYMENT_JOBS = { pollPayments, retryRefunds };
-const HOURLY_JOBS = { topUpDueSeries };
+const HOURLY_JOBS = { topUpDueSeries, purgeDeletedUsers };
 
 export const ALL_JOBS = { ...FREQUENT_JOBS, ...PAYMENT_JOBS, ...HOURLY_JOBS };
 

@@ -6,6 +6,7 @@ import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { UpcomingScreen } from '../screens/home/UpcomingScreen';
 import { OfferRideScreen } from '../screens/offer/OfferRideScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { selectRoleView } from '../store/slices/session';
 import { TYPOGRAPHY, usePalette } from '../theme';
 
@@ -24,6 +25,7 @@ const TABS = [
     isPilotOnly: true,
   },
   { name: 'History', title: 'History', icon: 'history', component: HistoryScreen },
+  { name: 'Profile', title: 'Profile', icon: 'account-circle', component: ProfileScreen },
 ];
 
 export function HomeTabs() {

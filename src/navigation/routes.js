@@ -1,4 +1,4 @@
-import { isProfileComplete } from '../../functions/domain/statuses.js';
+import { isProfileComplete, isVerifier } from '../../functions/domain/statuses.js';
 import { AccountStatusScreen } from '../screens/auth/AccountStatusScreen';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
@@ -8,6 +8,14 @@ import { BookingConfirmedScreen } from '../screens/booking/BookingConfirmedScree
 import { PaymentScreen } from '../screens/booking/PaymentScreen';
 import { ReceiptScreen } from '../screens/history/ReceiptScreen';
 import { OfferedRidesScreen } from '../screens/offer/OfferedRidesScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { EmergencyContactsScreen } from '../screens/profile/EmergencyContactsScreen';
+import { SettingsScreen } from '../screens/profile/SettingsScreen';
+import { VehicleFormScreen } from '../screens/profile/VehicleFormScreen';
+import { VehiclesScreen } from '../screens/profile/VehiclesScreen';
+import { VerificationScreen } from '../screens/profile/VerificationScreen';
+import { ApplicationScreen } from '../screens/review/ApplicationScreen';
+import { VerifierDeskScreen } from '../screens/review/VerifierDeskScreen';
 import { RideDetailScreen } from '../screens/search/RideDetailScreen';
 import { SearchResultsScreen } from '../screens/search/SearchResultsScreen';
 import { HomeTabs } from './HomeTabs';
@@ -22,12 +30,20 @@ const MEMBER_ROUTES = {
   BookingConfirmed: BookingConfirmedScreen,
   Receipt: ReceiptScreen,
   OfferedRides: OfferedRidesScreen,
+  EditProfile: EditProfileScreen,
+  Verification: VerificationScreen,
+  Vehicles: VehiclesScreen,
+  VehicleForm: VehicleFormScreen,
+  Settings: SettingsScreen,
+  EmergencyContacts: EmergencyContactsScreen,
 };
+
+const STAFF_ROUTES = { VerifierDesk: VerifierDeskScreen, Application: ApplicationScreen };
 
 /** Returns the screens, by route name, that this session may open. The first is the initial one. */
 export function selectRoutes(userId, profile) {
   if (!userId) return SIGNED_OUT_ROUTES;
   if (profile?.status !== 'active') return { AccountStatus: AccountStatusScreen };
   if (!isProfileComplete(profile)) return { ProfileSetup: ProfileSetupScreen };
-  return MEMBER_ROUTES;
+  return isVerifier(profile) ? { ...MEMBER_ROUTES, ...STAFF_ROUTES } : MEMBER_ROUTES;
 }

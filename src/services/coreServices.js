@@ -7,6 +7,7 @@ import { createAuthService } from './firebase/auth';
 import { createFunctionCaller } from './firebase/callables';
 import { createRideRepository } from './firebase/rideRepository';
 import { createVehicleRepository } from './firebase/vehicleRepository';
+import { createVerificationRepository } from './firebase/verificationRepository';
 import { network } from './network';
 import { photos } from './photos';
 
@@ -19,6 +20,7 @@ export function createCoreServices({ auth, db, functions }) {
     accounts: createAccountRepository(db),
     rides: createRideRepository(db),
     vehicles: createVehicleRepository(db),
+    verification: createVerificationRepository(db),
     clock,
     createId: randomUUID,
     network,

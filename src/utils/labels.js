@@ -1,3 +1,5 @@
+import { formatMobileNumber } from '../../functions/domain/text.js';
+
 export const VEHICLE_ICONS = { bike: 'motorbike', car: 'car' };
 
 export const VEHICLE_OPTIONS = [
@@ -30,3 +32,19 @@ export const formatWeekdays = (weekdays) =>
   WEEKDAY_OPTIONS.filter(({ value }) => weekdays.includes(value))
     .map(({ label }) => label)
     .join(', ');
+
+export const formatContact = ({ name, phone }) => `${name}\n${formatMobileNumber(phone)}`;
+
+export const SUBJECT_LABELS = {
+  identity: 'Identity',
+  licence: 'Driving licence',
+  vehicle: 'Vehicle',
+};
+
+export const DOCUMENT_LABELS = {
+  id_front: 'ID front',
+  id_back: 'ID back',
+  selfie: 'Selfie',
+  licence: 'Licence',
+  rc: 'Registration',
+};

@@ -1,3 +1,4 @@
+import { parsePlate } from '../../functions/domain/plates.js';
 import { createProfileSchema, verifyCodeSchema } from '../../functions/domain/schemas/account.js';
 import { labelField } from '../../functions/domain/schemas/fields.js';
 import { parseMobileNumber, parseWholeRupees } from '../../functions/domain/text.js';
@@ -88,4 +89,20 @@ describe('the profile', () => {
 
 test('a pasted label loses line breaks and direction overrides', () => {
   expect(labelField.parse(' Benz\r\n\tCircle\u202e ')).toBe('Benz Circle');
+});
+
+describe('parsePlate', () => {
+  test.each([
+    ['ts09ea1234', 'TS 09 EA 1234'],
+    ['TS-09-EA-1234 ', 'TS 09 EA 1234'],
+    ['AP 9 AB 123', 'AP 09 AB 0123'],
+    ['TG 09 0001', 'TG 09 0001'],
+    ['tg090001', 'TG 09 0001'],
+    ['22 BH 1234 AA', '22 BH 1234 AA'],
+    ['22bh1234a', '22 BH 1234 A'],
+  ])('reads %j as %s', (text, expected) => expect(parsePlate(text)).toBe(expected));
+
+  test.each(['', 'TG9123', 'TS 09 EA 12345', '1234', 'TS 09 EA'])('rejects %j', (text) =>
+    expect(parsePlate(text)).toBeNull(),
+  );
 });

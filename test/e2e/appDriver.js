@@ -42,6 +42,12 @@ export class AppDriver {
     await this.pressButton('My offered rides');
   }
 
+  async openProfileLink(login, linkName) {
+    await this.openAs(login);
+    await this.openTab('Profile');
+    await this.pressButton(linkName);
+  }
+
   async setOffline(isOffline) {
     await this.page.context().setOffline(isOffline);
     // NetInfo listens for this event, which Chromium's offline emulation does not always fire.

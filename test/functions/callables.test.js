@@ -55,3 +55,15 @@ describe.each(listNames(({ access }) => access !== 'public'))('%s', (name) => {
     },
   );
 });
+
+test.each([
+  'decideReview',
+  'listReports',
+  'refundReport',
+  'closeReport',
+  'suspendMember',
+  'reinstateMember',
+  'clearFlag',
+])('%s refuses a member who is not a verifier', async (name) => {
+  await expectRefusal(backend.callAs(await backend.createPilot(), name, {}), 'not_allowed');
+});

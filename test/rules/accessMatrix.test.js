@@ -1,9 +1,17 @@
-import { ACTIVE_USER, isAllowed, setUpRules } from './rulesSuite.js';
+import {
+  ACTIVE_USER,
+  createBytes,
+  DOCUMENT_ID,
+  isAllowed,
+  setUpRules,
+  UNVERIFIED_VEHICLE,
+} from './rulesSuite.js';
 
 const { getClient, seedDocuments } = setUpRules();
 
 const READ = ['get', 'list'];
 const ALL = [...READ, 'update', 'delete', 'create'];
+const CREATE_ONLY = { owner: [...READ, 'create'], suspended: READ, verifier: READ };
 const SERVER_ONLY_COLLECTIONS = [
   'signInCodes',
   'signInCallers',
@@ -34,8 +42,25 @@ const COLLECTIONS = [
   {
     name: 'vehicles',
     ownerField: 'ownerId',
-    allowed: { owner: READ, suspended: READ, verifier: READ },
+    data: UNVERIFIED_VEHICLE,
+    update: { colour: 'Red' },
+    allowed: { owner: ALL, suspended: READ, verifier: READ },
   },
+  {
+    name: 'verificationImages',
+    ownerField: 'userId',
+    data: { bytes: createBytes(10) },
+    update: { bytes: createBytes(5) },
+    allowed: CREATE_ONLY,
+  },
+  {
+    name: 'verificationDocs',
+    ownerField: 'userId',
+    data: { kind: 'selfie', fileKey: DOCUMENT_ID },
+    update: { kind: 'rc' },
+    allowed: CREATE_ONLY,
+  },
+  { name: 'reviews', ownerField: 'userId', allowed: { verifier: READ } },
   { name: 'rides', ownerField: 'pilotId', allowed: { owner: READ, suspended: READ } },
   {
     name: 'bookings',
@@ -61,9 +86,7 @@ describe.each(COLLECTIONS)(
         const ownerId = actor === 'suspended' ? actor : 'owner';
         const document = { ...data, [ownerField]: ownerId };
         const collection = getClient(actor).collection(name);
-        const reference = collection.doc(
-          getId?.(ownerId) ?? '11111111-1111-4111-8111-111111111111',
-        );
+        const reference = collection.doc(getId?.(ownerId) ?? DOCUMENT_ID);
         const operations = {
           get: () => reference.get(),
           list: () =>
@@ -73,7 +96,10 @@ describe.each(COLLECTIONS)(
           create: () =>
             seedDocuments({ [reference.path]: null }).then(() => reference.set(document)),
         };
-        await seedDocuments({ 'rides/trip': { pilotId: ownerId, status: 'in_progress' } });
+        await seedDocuments({
+          'rides/trip': { pilotId: ownerId, status: 'in_progress' },
+          [`verificationImages/${DOCUMENT_ID}`]: { userId: ownerId },
+        });
         await seedDocuments({
           [reference.path]:
             name === 'users' && actor === 'suspended' ? { ...document, status: actor } : document,

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import firebase from 'firebase/compat/app';
 import { setLogLevel } from 'firebase/firestore';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/emulators.js';
 
@@ -9,6 +10,22 @@ export const ACTIVE_USER = {
   roles: ['rider'],
   verification: 'none',
 };
+
+export const DOCUMENT_ID = '11111111-1111-4111-8111-111111111111';
+export const UNVERIFIED_VEHICLE = {
+  ownerId: 'owner',
+  type: 'car',
+  model: 'Swift',
+  colour: 'White',
+  plate: 'TS 09 EA 1234',
+  seats: 4,
+  verified: false,
+  review: null,
+  lockedBy: [],
+};
+
+export const createBytes = (length) =>
+  firebase.firestore.Blob.fromUint8Array(new Uint8Array(length));
 
 const USERS = {
   'users/owner': ACTIVE_USER,

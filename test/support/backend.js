@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { EMULATOR_ENVIRONMENT } from '../../dev/emulators.js';
 import { PLACES } from '../../dev/seed/places.js';
 import { seedMember } from '../../dev/seed/seedDatabase.js';
@@ -6,6 +7,7 @@ import { serializeDatetimes } from '../../functions/domain/datetimeFields.js';
 import { getFareRange } from '../../functions/domain/fares.js';
 import { getDistanceKm } from '../../functions/domain/geo.js';
 import { HOUR_MS } from '../../functions/domain/limits.js';
+import { DOCUMENT_KINDS_BY_SUBJECT } from '../../functions/domain/verification.js';
 import { createCallables } from '../../functions/handlers/callables.js';
 import { createPaymentWebhook } from '../../functions/handlers/paymentWebhook.js';
 import { runJobs } from '../../functions/jobs/index.js';
@@ -94,6 +96,32 @@ export class TestBackend {
       vehicleId: randomUUID(),
       ...overrides,
     });
+  }
+
+  createVerifier() {
+    return this.createRider({ name: 'Test Verifier', roles: ['rider', 'verifier'] });
+  }
+
+  /** Stores the documents that `subject` requires, as a client upload would, and returns their ids. */
+  uploadDocuments({ id: userId }, subject) {
+    const uploadDocument = async (kind) => {
+      const id = randomUUID();
+      await this.db
+        .doc(`verificationImages/${id}`)
+        .set({ userId, bytes: readFileSync('dev/seed/portraits/male-2.jpg') });
+      await this.db.doc(`verificationDocs/${id}`).set({ userId, kind, fileKey: id });
+      return id;
+    };
+    return Promise.all(DOCUMENT_KINDS_BY_SUBJECT[subject].map(uploadDocument));
+  }
+
+  /** Returns the id of the new review. */
+  async submitDocuments(user, subject, vehicleId) {
+    const docIds = await this.uploadDocuments(user, subject);
+    await this.callAs(user, 'submitVerification', { subject, vehicleId, docIds });
+    return (await this.listRecords('reviews')).find(
+      ({ documents }) => documents[0].id === docIds[0],
+    ).id;
   }
 
   async buildOffer(pilot, overrides) {

@@ -3,7 +3,7 @@ import { ACCOUNT, SIGN_IN } from '../limits.js';
 import { GENDERS } from '../statuses.js';
 import { normalizeDigits } from '../text.js';
 import { getAgeYears } from '../time.js';
-import { defineObject, defineParsedText, defineText, phoneField } from './fields.js';
+import { defineId, defineObject, defineParsedText, defineText, phoneField } from './fields.js';
 
 /** Extracts the code from "123456", "123 456" or a pasted SMS. Returns null if it is ambiguous. */
 function parseCode(text) {
@@ -53,3 +53,7 @@ export function createProfileSchema(now) {
     contacts: z.optional(contactsField),
   });
 }
+
+export const userIdSchema = defineObject({ userId: defineId('userId') });
+
+export const emptySchema = defineObject({});

@@ -5,6 +5,7 @@ import { formatCount } from '../../../functions/domain/text.js';
 import { useGetRideBookingsQuery } from '../../store/api/rides';
 import { joinDetails } from '../../utils/labels';
 import { BookingStatusBadge } from '../booking/BookingStatusBadge';
+import { ReportButton } from '../booking/ReportButton';
 import { MemberSummary } from '../ride/MemberSummary';
 import { Column, DetailRow, QueryState, Row, Text } from '../ui';
 
@@ -20,6 +21,9 @@ function RiderRow({ booking }) {
             CANCEL_REASON_MESSAGES[booking.cancelReason],
           )}
         </Text>
+      </Row>
+      <Row gap="lg" wraps>
+        <ReportButton booking={booking} />
       </Row>
     </Column>
   );

@@ -7,6 +7,7 @@ export * from './ConfirmDialog';
 export * from './Field';
 export * from './Flex';
 export * from './Icon';
+export * from './ListRow';
 export * from './Notice';
 export * from './QueryState';
 export * from './Stepper';

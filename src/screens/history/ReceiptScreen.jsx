@@ -5,6 +5,7 @@ import { isBookingActive } from '../../../functions/domain/statuses.js';
 import { BookingCard } from '../../components/booking/BookingCard';
 import { CancelBookingButton } from '../../components/booking/CancelBookingButton';
 import { FareBreakdown } from '../../components/booking/FareBreakdown';
+import { ReportButton } from '../../components/booking/ReportButton';
 import { Screen } from '../../components/layout/Screen';
 import { RouteMap } from '../../components/map/RouteMap';
 import { MemberSummary } from '../../components/ride/MemberSummary';
@@ -49,6 +50,7 @@ function Receipt({ booking }) {
         <RouteMap polyline={ride.polyline} from={ride.from} to={ride.to} />
       )}
       {canRiderCancel(booking) && <CancelBookingButton bookingId={booking.id} />}
+      <ReportButton booking={booking} />
     </>
   );
 }

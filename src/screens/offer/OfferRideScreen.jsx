@@ -1,15 +1,11 @@
-import { REFUSAL_MESSAGES } from '../../../functions/domain/refusals.js';
-import { isVerifiedPilot } from '../../../functions/domain/statuses.js';
 import { Screen } from '../../components/layout/Screen';
 import { OfferForm } from '../../components/offer/OfferForm';
-import { Button, QueryState, StatusMessage } from '../../components/ui';
-import { useProfile } from '../../hooks/useSession';
-import { useGetVehiclesQuery } from '../../store/api/vehicles';
+import { Button, QueryState } from '../../components/ui';
+import { PilotChecklist } from '../../components/verification/PilotChecklist';
+import { useOfferableVehicles } from '../../hooks/useOfferableVehicles';
 
 export function OfferRideScreen({ navigation }) {
-  const profile = useProfile();
-  const query = useGetVehiclesQuery();
-  const vehicles = query.data?.filter(({ verified }) => verified) ?? [];
+  const { query, offerableVehicles } = useOfferableVehicles();
   const screenProps = {
     title: 'Offer ride',
     kind: 'tab',
@@ -23,13 +19,11 @@ export function OfferRideScreen({ navigation }) {
     ),
   };
 
-  if (isVerifiedPilot(profile) && vehicles.length > 0)
-    return <OfferForm vehicles={vehicles} screenProps={screenProps} />;
+  if (offerableVehicles.length > 0)
+    return <OfferForm vehicles={offerableVehicles} screenProps={screenProps} />;
   return (
     <Screen {...screenProps}>
-      <QueryState query={query}>
-        {() => <StatusMessage icon="steering" title={REFUSAL_MESSAGES.pilot_not_verified} />}
-      </QueryState>
+      <QueryState query={query}>{(vehicles) => <PilotChecklist vehicles={vehicles} />}</QueryState>
     </Screen>
   );
 }

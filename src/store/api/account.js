@@ -9,6 +9,7 @@ export const {
   useUpdateProfileMutation,
   useGetContactsQuery,
   useSaveContactsMutation,
+  useDeleteAccountMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation({ query: createCallableQuery('requestCode') }),
@@ -16,6 +17,12 @@ export const {
       query: (input) => async (services) => {
         const { token } = await services.callFunction('verifyCode', input);
         await services.auth.signIn(token);
+      },
+    }),
+    deleteAccount: build.mutation({
+      query: () => async (services) => {
+        await services.callFunction('requestDeletion');
+        await services.auth.signOut();
       },
     }),
     getProfile: build.query(

@@ -1,0 +1,13 @@
+import { cancelUpcomingTrips } from '../services/accountCancellations.js';
+import { purgeUser } from '../services/purge.js';
+import { processRecords } from './processRecords.js';
+
+export function resumeAccountCancellations(context) {
+  const query = context.db.collection('users').where('hasPendingCancellations', '==', true);
+  return processRecords(query, ({ id }) => cancelUpcomingTrips(context, id));
+}
+
+export function purgeDeletedUsers(context, now) {
+  const query = context.db.collection('users').where('purgeAt', '<=', new Date(now));
+  return processRecords(query, (user) => purgeUser(context, user));
+}
