@@ -31,6 +31,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#000000' },
     // AsyncStorage holds the session and the user's places.
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.WRITE_CONTACTS'],
   },
   plugins: [

@@ -172,10 +172,63 @@ service cloud.firestore {
     // No client writes a ride or a booking: that would bypass the service-area check.
     match /rides/{rideId} {
       allow read: if isCaller(resource.data.pilotId) || isPaidRider(rideId);
+
+      match /pings/latest {
+        function isValidPing(ping) {
+          return hasExactKeys(ping, ['rideId', 'lat', 'lng', 'at']) && ping.rideId == rideId
+            && hasCoordinates(ping) && ping.at is timestamp;
+        }
+
+        allow get: if isPaidRider(rideId) || isCaller(getDocument('rides', rideId).pilotId);
+        allow create, update: if isActiveCaller(getDocument('rides', rideId).pilotId)
+          && getDocument('rides', rideId).status == 'in_progress'
+          && isValidPing(request.resource.data);
+      }
     }
 
     match /bookings/{bookingId} {
       allow read: if isCaller(resource.data.riderId) || isCaller(resource.data.pilotId);
+    }
+
+    match /ratings/{ratingId} {
+      allow read: if isCaller(resource.data.fromId);
+    }
+
+    match /follows/{followId} {
+      function isValidFollow(follow) {
+        return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
+          && followId == follow.followerId + '_' + follow.followeeId
+          && isUuid(follow.followeeId) && follow.followeeId != follow.followerId
+          && follow.createdAt == request.time;
+      }
+
+      allow read: if isCaller(resource.data.followerId);
+      allow create, update: if isActiveCaller(request.resource.data.followerId)
+        && isValidFollow(request.resource.data);
+      allow delete: if isActiveCaller(followId.split('_')[0]);
+    }
+
+    // Not limited to active accounts or to trips in progress: a queued event can arrive late.
+    match /sosEvents/{eventId} {
+      function isOwnPaidBooking(booking, rideId) {
+        return isCaller(booking.riderId) && booking.rideId == rideId && booking.paidAmount > 0;
+      }
+
+      function isTripParty(event) {
+        return event.bookingId == null
+          ? isCaller(getDocument('rides', event.rideId).pilotId)
+          : isOwnPaidBooking(getDocument('bookings', event.bookingId), event.rideId);
+      }
+
+      function isValidEvent(event) {
+        return hasExactKeys(event, ['userId', 'rideId', 'bookingId', 'lat', 'lng', 'at'])
+          && isUuid(eventId) && hasCoordinates(event) && event.at is timestamp;
+      }
+
+      allow read: if isCaller(resource.data.userId) || isVerifier();
+      allow create: if isCaller(request.resource.data.userId)
+        && isValidEvent(request.resource.data) && isTripParty(request.resource.data);
+      allow update: if isCaller(resource.data.userId) && isResend();
     }
   }
 }

@@ -1,5 +1,6 @@
 import { createCallables } from './handlers/callables.js';
 import { createPaymentWebhook } from './handlers/paymentWebhook.js';
+import { createTripPage } from './handlers/tripPage.js';
 import { createScheduledJobs } from './jobs/index.js';
 
 /**
@@ -11,5 +12,6 @@ export function createFunctions(context) {
     ...createCallables(context),
     ...createScheduledJobs(context),
     paymentWebhook: createPaymentWebhook(context),
+    tripPage: createTripPage(context),
   };
 }

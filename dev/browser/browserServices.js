@@ -4,7 +4,9 @@ import { createFirebase } from '../../src/services/firebase/app';
 import { connectEmulators, DEV_FIREBASE_OPTIONS } from '../connectEmulators';
 import { DateTimeInput } from './DateTimeInput';
 import { LeafletMap } from './LeafletMap';
+import { createSimulatedDrive } from './simulatedDrive';
 import { simulatedLocation } from './simulatedLocation';
+import { simulatedTelephony } from './simulatedTelephony';
 
 export function createDevServices() {
   const emulatorHost = window.location.hostname;
@@ -12,13 +14,14 @@ export function createDevServices() {
   connectEmulators(firebase, emulatorHost);
 
   return {
-    ...createCoreServices(firebase),
+    ...createCoreServices(firebase, createSimulatedDrive(firebase.db)),
     emulatorHost,
     contacts: {
       pickContact: async () => ({ name: 'Amma', phones: ['040 2345 6789', '098480 12345'] }),
     },
     location: simulatedLocation,
-    openCheckout: (url) => window.open(url, '_blank', 'noopener'),
+    telephony: simulatedTelephony,
+    openUrl: (url) => window.open(url, '_blank', 'noopener'),
     linkPrefixes: [],
     MapView: LeafletMap,
     DateTimePicker: DateTimeInput,

@@ -1,5 +1,6 @@
 import { formatRupees } from './fares.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
+import { getRideEnds } from './routes.js';
 import { formatCount } from './text.js';
 import { formatDateTime } from './time.js';
 
@@ -66,4 +67,16 @@ export const buildDecisionMessage = (subject, { state, rejectReason }) => ({
   category: 'account',
   title: `Your ${subject} verification was ${state}`,
   body: rejectReason ?? 'Thank you for keeping Veldam safe.',
+});
+
+export const buildTripStartedMessage = (booking) => ({
+  category: 'trips',
+  title: `${booking.pilot.name} has started the trip`,
+  body: `Look for ${booking.plate} at ${booking.ride.from.label}.`,
+});
+
+export const buildFollowerMessage = (ride) => ({
+  category: 'network',
+  title: `${ride.pilot.name} posted a ride on your route`,
+  body: describeTrip({ ride: getRideEnds(ride), departAt: ride.departAt }),
 });

@@ -1,4 +1,5 @@
-import { buildCancellationMessage } from './notifications.js';
+import { TRIP } from './limits.js';
+import { buildCancellationMessage, buildTripStartedMessage } from './notifications.js';
 import { deriveBookingStatus } from './refunds.js';
 import { isBookingSeated, isHoldExpired, isRideUnstarted } from './statuses.js';
 
@@ -48,6 +49,29 @@ export class RideAggregate {
   cancelRide(cause) {
     Object.assign(this.ride, { status: 'cancelled', cancelReason: cause.reason });
     this.refundWaitingRiders(cause);
+  }
+
+  startTrip() {
+    Object.assign(this.ride, {
+      status: 'in_progress',
+      startedAt: this.now,
+      pingDeadlineAt: this.now + TRIP.pingTimeoutMs,
+    });
+    for (const booking of this.listBookings('pending_payment'))
+      this.cancelBooking(booking, { reason: 'trip_started' });
+    for (const booking of this.listBookings('confirmed')) {
+      booking.tripStartedAt = this.now;
+      this.addNotification(booking.riderId, buildTripStartedMessage(booking));
+    }
+  }
+
+  completeBooking(booking) {
+    Object.assign(booking, { status: 'completed', completedAt: this.now });
+  }
+
+  completeRide() {
+    Object.assign(this.ride, { status: 'completed', completedAt: this.now });
+    for (const booking of this.listBookings('picked_up')) this.completeBooking(booking);
   }
 
   addRefund(booking, { kind, paymentId, amount }) {

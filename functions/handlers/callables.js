@@ -1,4 +1,5 @@
 import {
+  cursorSchema,
   emptySchema,
   requestCodeSchema,
   userIdSchema,
@@ -8,6 +9,8 @@ import {
   bookingIdSchema,
   bookRideSchema,
   cancelBookingSchema,
+  rateBookingSchema,
+  sosEventIdSchema,
   startCheckoutSchema,
 } from '../domain/schemas/bookings.js';
 import {
@@ -31,11 +34,21 @@ import {
 import { bookRide } from '../services/bookings.js';
 import { cancelBooking, cancelRide, quoteCancellation } from '../services/cancellations.js';
 import { startCheckout, syncPayment } from '../services/checkout.js';
+import { getMember, listFollowed } from '../services/network.js';
 import { publishRide } from '../services/offers.js';
+import { rateBooking } from '../services/ratings.js';
 import { closeReport, listReports, refundReport, reportBooking } from '../services/reports.js';
 import { searchRides } from '../services/search.js';
 import { stopSeries } from '../services/series.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
+import { getSosDetails } from '../services/sos.js';
+import {
+  completeBooking,
+  endTrip,
+  markNoShow,
+  markPickedUp,
+  startTrip,
+} from '../services/trips.js';
 import { decideReview, submitVerification } from '../services/verification.js';
 import { defineCallable } from './defineCallable.js';
 
@@ -55,6 +68,16 @@ export const CALLABLES = {
   cancelRide: { schema: rideIdSchema, service: cancelRide },
   stopSeries: { schema: seriesIdSchema, service: stopSeries },
 
+  startTrip: { schema: rideIdSchema, service: startTrip },
+  markPickedUp: { schema: bookingIdSchema, service: markPickedUp },
+  markNoShow: { schema: bookingIdSchema, service: markNoShow },
+  completeBooking: { schema: bookingIdSchema, service: completeBooking },
+  endTrip: { schema: rideIdSchema, service: endTrip },
+  rateBooking: { schema: rateBookingSchema, service: rateBooking },
+
+  getMember: { schema: userIdSchema, service: getMember },
+  listFollowed: { schema: cursorSchema, service: listFollowed },
+
   submitVerification: { schema: submitVerificationSchema, service: submitVerification },
   reportBooking: { schema: reportBookingSchema, service: reportBooking },
   requestDeletion: { schema: emptySchema, service: requestDeletion },
@@ -66,6 +89,7 @@ export const CALLABLES = {
   suspendMember: { access: 'verifier', schema: userIdSchema, service: suspendMember },
   reinstateMember: { access: 'verifier', schema: userIdSchema, service: reinstateMember },
   clearFlag: { access: 'verifier', schema: userIdSchema, service: clearFlag },
+  getSosDetails: { access: 'verifier', schema: sosEventIdSchema, service: getSosDetails },
 };
 
 export function createCallables(context) {

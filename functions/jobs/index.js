@@ -2,13 +2,23 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../domain/backend.js';
 import { purgeDeletedUsers, resumeAccountCancellations } from './accounts.js';
 import { pollPayments, retryRefunds, sweepHolds } from './payments.js';
-import { cancelOverdueRides, resumeStoppingSeries, topUpDueSeries } from './rides.js';
+import {
+  cancelOverdueRides,
+  closeTimedOutTrips,
+  refreshStaleRides,
+  resumeStoppingSeries,
+  sendFollowerAlerts,
+  topUpDueSeries,
+} from './rides.js';
 
 const FREQUENT_JOBS = {
   sweepHolds,
   cancelOverdueRides,
+  closeTimedOutTrips,
   resumeStoppingSeries,
   resumeAccountCancellations,
+  refreshStaleRides,
+  sendFollowerAlerts,
 };
 // Scheduled separately, so that a slow payment processor delays no other job.
 const PAYMENT_JOBS = { pollPayments, retryRefunds };

@@ -1,7 +1,10 @@
 import { SCHEDULE, TRIP } from '../domain/limits.js';
 import { UNSTARTED_RIDE_STATUSES } from '../domain/statuses.js';
 import { cancelUnstartedRide } from '../services/cancellations.js';
+import { alertFollowers } from '../services/network.js';
+import { refreshPilotRides } from '../services/ratings.js';
 import { terminateSeries, topUpSeries } from '../services/series.js';
+import { closeTripIfTimedOut } from '../services/trips.js';
 import { processRecords } from './processRecords.js';
 
 export function cancelOverdueRides(context, now) {
@@ -27,4 +30,22 @@ export function resumeStoppingSeries(context) {
   return processRecords(query, ({ id, pilotId }) =>
     terminateSeries(context, id, { reason: 'pilot_cancelled', actorId: pilotId }),
   );
+}
+
+export function closeTimedOutTrips(context, now) {
+  const query = context.db
+    .collection('rides')
+    .where('status', '==', 'in_progress')
+    .where('pingDeadlineAt', '<=', new Date(now));
+  return processRecords(query, ({ id }) => closeTripIfTimedOut(context, id));
+}
+
+export function sendFollowerAlerts(context) {
+  const query = context.db.collection('rides').where('isAlertPending', '==', true);
+  return processRecords(query, ({ id }) => alertFollowers(context, id));
+}
+
+export function refreshStaleRides(context) {
+  const query = context.db.collection('users').where('hasStaleRides', '==', true);
+  return processRecords(query, ({ id }) => refreshPilotRides(context, id));
 }

@@ -57,6 +57,8 @@ export async function publishRide(context, { user, input: { requestId, ...offer 
     const rides = buildOfferRides(offerId, { offer, pilot, vehicle, now });
     await assertNoOverlap(context, transaction, rides);
 
+    // Followers are alerted once per offer, not once per date.
+    rides[0].isAlertPending = true;
     createRides(context, transaction, rides);
     if (offer.repeatDays.length > 0) createSeries(context, transaction, { offer, rides });
     return rides.map(({ id }) => id);

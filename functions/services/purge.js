@@ -12,6 +12,9 @@ const USER_FIELDS_BY_COLLECTION = {
   series: ['pilotId'],
   vehicles: ['ownerId'],
   reports: ['reporterId', 'subjectId'],
+  ratings: ['fromId', 'toId'],
+  follows: ['followerId', 'followeeId'],
+  sosEvents: ['userId'],
 };
 
 const REMOVED_PLACE = { label: 'Place removed' };

@@ -58,6 +58,10 @@ function writeChanges(context, transaction, before, after) {
   if (isRideActive(before.ride) && !isRideActive(after.ride)) {
     unlockVehicle(context, transaction, after.ride.vehicleId, after.ride.id);
   }
+  if (before.ride.status === 'in_progress' && !isRideActive(after.ride)) {
+    transaction.delete(context.db.doc(`rides/${after.ride.id}/pings/latest`));
+    transaction.update(context.db.doc(`users/${after.ride.pilotId}`), { activeTrip: null });
+  }
 }
 
 function runSideEffects(context, { newRefunds, notifications }) {

@@ -8,6 +8,7 @@ import {
 import { awaitAdapter } from './adapterErrors.js';
 import { readRecord } from './records.js';
 import { updateRide } from './rideTransaction.js';
+import { createTripLink } from './tripLinks.js';
 
 const WRONG_AMOUNT_MESSAGE = 'The amount paid did not match the fare, so we are refunding it.';
 
@@ -71,6 +72,8 @@ export async function settlePayment(context, paymentId) {
     });
     if (booking.status === 'pending_payment' && charge.amount === booking.amount) {
       confirmBooking(aggregate, booking, payment, charge);
+      // Issued now, so that it is on the rider's phone before any SOS.
+      booking.tripLink = createTripLink(context);
     } else {
       refundSurplusCharge(aggregate, booking, payment, charge);
     }

@@ -12,7 +12,8 @@ const PROBLEM_MESSAGES = {
   imprecise: 'You are near the border and your position is not exact. Place the pin by hand.',
 };
 
-async function readPosition(location, options) {
+/** Resolves to `{ status, point? }` and never rejects. */
+export async function readPosition(location, options) {
   try {
     if (!(await location.requestPermission(options))) return { status: 'denied' };
     const fix = await pTimeout(location.getFix(options), { milliseconds: POSITION_TIMEOUT_MS });

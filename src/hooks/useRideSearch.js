@@ -5,6 +5,7 @@ import { checkTrip } from '../../functions/domain/area/index.js';
 import { MINUTE_MS, SEARCH } from '../../functions/domain/limits.js';
 import { useLazySearchRidesQuery } from '../store/api/rides';
 import { searchChanged, searchEndsRefused, selectSearch } from '../store/slices/search';
+import { useLastSearchSaver } from './useLastSearchSaver';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
@@ -15,6 +16,7 @@ export function useRideSearch({ onPlaceError }) {
   const { clock } = useServices();
   const storedSearch = useSelector(selectSearch);
   const [searchRides, { isFetching, reset: releaseQuery }] = useLazySearchRidesQuery();
+  const saveLastSearch = useLastSearchSaver();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [error, setError] = useState(null);
 
@@ -44,6 +46,7 @@ export function useRideSearch({ onPlaceError }) {
       return onPlaceError();
     }
     if (result.error) return setError(result.error);
+    saveLastSearch(request);
     navigation.navigate('SearchResults', { search: request });
   }
 

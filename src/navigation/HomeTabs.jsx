@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/ui';
+import { useActiveTrip } from '../hooks/useActiveTrip';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { UpcomingScreen } from '../screens/home/UpcomingScreen';
+import { NetworkScreen } from '../screens/network/NetworkScreen';
 import { OfferRideScreen } from '../screens/offer/OfferRideScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { selectRoleView } from '../store/slices/session';
@@ -25,6 +27,7 @@ const TABS = [
     isPilotOnly: true,
   },
   { name: 'History', title: 'History', icon: 'history', component: HistoryScreen },
+  { name: 'Network', title: 'Network', icon: 'account-group', component: NetworkScreen },
   { name: 'Profile', title: 'Profile', icon: 'account-circle', component: ProfileScreen },
 ];
 
@@ -32,6 +35,7 @@ export function HomeTabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const isPilotView = useSelector(selectRoleView) === 'pilot';
+  useActiveTrip();
 
   return (
     <Tab.Navigator

@@ -7,6 +7,7 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { BookingConfirmedScreen } from '../screens/booking/BookingConfirmedScreen';
 import { PaymentScreen } from '../screens/booking/PaymentScreen';
 import { ReceiptScreen } from '../screens/history/ReceiptScreen';
+import { MemberScreen } from '../screens/network/MemberScreen';
 import { OfferedRidesScreen } from '../screens/offer/OfferedRidesScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { EmergencyContactsScreen } from '../screens/profile/EmergencyContactsScreen';
@@ -18,6 +19,9 @@ import { ApplicationScreen } from '../screens/review/ApplicationScreen';
 import { VerifierDeskScreen } from '../screens/review/VerifierDeskScreen';
 import { RideDetailScreen } from '../screens/search/RideDetailScreen';
 import { SearchResultsScreen } from '../screens/search/SearchResultsScreen';
+import { PilotTripScreen } from '../screens/trip/PilotTripScreen';
+import { RateTripScreen } from '../screens/trip/RateTripScreen';
+import { RiderTripScreen } from '../screens/trip/RiderTripScreen';
 import { HomeTabs } from './HomeTabs';
 
 const SIGNED_OUT_ROUTES = { Welcome: WelcomeScreen, SignIn: SignInScreen, Code: CodeScreen };
@@ -30,6 +34,10 @@ const MEMBER_ROUTES = {
   BookingConfirmed: BookingConfirmedScreen,
   Receipt: ReceiptScreen,
   OfferedRides: OfferedRidesScreen,
+  RiderTrip: RiderTripScreen,
+  PilotTrip: PilotTripScreen,
+  RateTrip: RateTripScreen,
+  Member: MemberScreen,
   EditProfile: EditProfileScreen,
   Verification: VerificationScreen,
   Vehicles: VehiclesScreen,

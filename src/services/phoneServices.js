@@ -9,6 +9,8 @@ import { createCoreServices } from './coreServices';
 import { createFirebase } from './firebase/app';
 import { GoogleMap } from './GoogleMap';
 import { location } from './location';
+import { locationUpdates } from './locationUpdates';
+import { telephony } from './telephony';
 
 export const createPhoneFirebase = (options) =>
   createFirebase(options, getReactNativePersistence(AsyncStorage));
@@ -16,11 +18,12 @@ export const createPhoneFirebase = (options) =>
 /** `notifier` is the operator's push adapter (see notifier.js). */
 export function createPhoneServices({ firebase, notifier }) {
   return {
-    ...createCoreServices(firebase),
+    ...createCoreServices(firebase, locationUpdates),
     notifier,
     contacts,
     location,
-    openCheckout: Linking.openURL,
+    telephony,
+    openUrl: Linking.openURL,
     linkPrefixes: [APP_LINK_PREFIX],
     MapView: GoogleMap,
     DateTimePicker,

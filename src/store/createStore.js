@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { rememberEnhancer, rememberReducer } from 'redux-remember';
+import { STORAGE_PREFIX } from '../config/storage';
 import { baseApi } from './api/baseApi';
 import { SESSION_LISTENERS } from './sessionListeners';
 import { deviceSlice } from './slices/device';
@@ -7,8 +8,6 @@ import { offlineCacheSlice } from './slices/offlineCache';
 import { searchSlice } from './slices/search';
 import { sessionSlice, userChanged } from './slices/session';
 
-// The prefix carries the version of the stored format.
-const STORAGE_PREFIX = 'veldam/v1/';
 const PERSISTED_SLICES = [sessionSlice, searchSlice, offlineCacheSlice];
 
 const reduceSlices = combineSlices(baseApi, deviceSlice, ...PERSISTED_SLICES);

@@ -11,9 +11,11 @@ function watchSession(_action, { dispatch, getState, extra: services }) {
     if (userId !== selectUserId(getState())) {
       dispatch(userChanged(userId));
       dispatch(baseApi.util.resetApiState());
+      services.tripTracker.stopTracking();
     }
     dispatch(sessionRestored());
     registerForPush(services.notifier, userId);
+    if (userId) services.sosQueue.flushEvents(userId);
   });
 }
 

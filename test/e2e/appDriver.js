@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { POSITION_STORAGE_KEY } from '../../dev/browser/simulatedLocation.js';
+import { APP_URL } from '../../dev/emulators.js';
 import { IST_ZONE } from '../../functions/domain/time.js';
 
 /** Drives the app through its visible controls. */
@@ -31,13 +32,13 @@ export class AppDriver {
     if (login) {
       await this.pressButton('Dev panel');
       await this.pressButton(`${login.name} (${login.description})`);
-      await expect(this.getControl('Rider', 'radio')).toBeAttached();
+      await expect(this.page.getByText('Owner-pilot', { exact: true })).toBeAttached();
     }
     await this.page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
   }
 
-  async openOfferedRides(login) {
-    await this.openAs(login);
+  async openOfferedRides(login, options) {
+    await this.openAs(login, options);
     await this.chooseOption('Owner-pilot');
     await this.pressButton('My offered rides');
   }
@@ -52,6 +53,16 @@ export class AppDriver {
     await this.page.context().setOffline(isOffline);
     // NetInfo listens for this event, which Chromium's offline emulation does not always fire.
     await this.page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  }
+
+  /** Reloads while offline. The bundle is fetched outside the browser, as a phone has it installed. */
+  async restartOffline() {
+    // Chromium treats a fulfilled document as public, which needs this permission to reach the emulators.
+    await this.page.context().grantPermissions(['local-network-access']);
+    await this.page.route(`${APP_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+    await this.page.reload();
   }
 
   async panPicker({ lat, lng }) {

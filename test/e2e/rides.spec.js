@@ -87,3 +87,57 @@ test("the README's first search finds a seeded ride", async ({ app }) => {
   await app.searchTo(PLACES.hitecCity);
   await expect(app.getByTestId('ride-result').first()).toContainText(femaleCarPilot.name);
 });
+
+test('a restored search reaches the checkout in 4 taps', async ({ app }) => {
+  await backend.publishRide(femaleCarPilot, { departAt: getTimeInMinutes(20) });
+  await app.openAs(rider);
+  await app.searchTo(TRIP.to);
+  await app.expectText('Search results');
+  await app.page.reload();
+
+  await app.pressButton('Find ride');
+  await app.getByTestId('ride-result').click();
+  await app.pressButton('Book');
+  await app.finishCheckout('Pay ₹40', 'Succeed');
+  await app.expectText('Booking confirmed');
+});
+
+test('a rider follows a pilot from a ride and unfollows from Network', async ({ app }) => {
+  await backend.publishRide(femaleCarPilot, { departAt: getTimeInMinutes(20) });
+  await app.openAs(rider);
+  await app.searchTo(TRIP.to);
+  await app.getByTestId('ride-result').click();
+  await app.pressButton(/^Anitha Rao/);
+  await app.pressButton('Follow');
+  await expect(app.getControl('Unfollow')).toBeVisible();
+  await backend.runJobs();
+  expect(await backend.listMessages(rider.id)).toEqual([
+    expect.stringContaining('posted a ride on your route'),
+  ]);
+
+  await app.page.reload();
+  await app.openTab('Network');
+  await app.pressButton(/^Anitha Rao/);
+  await app.pressButton('Unfollow');
+  await app.pressButton('Back');
+  await app.expectText('You follow nobody yet');
+});
+
+test('a pilot cannot start a trip without location permission', async ({ app }) => {
+  await backend.publishRide(femaleCarPilot, { departAt: getTimeInMinutes(10) });
+  await app.openOfferedRides(femaleCarPilot, { position: { isDenied: true } });
+  await app.pressButton('Start trip');
+  await app.expectText('Allow location access');
+  expect(app.calledFunctions).toEqual([]);
+});
+
+test('a render error shows a way back', async ({ app }) => {
+  await app.page.route('**/searchRides', (route) => {
+    const result = { rides: [{ id: 'malformed' }], respondedAt: new Date().toISOString() };
+    return route.fulfill({ json: { result } });
+  });
+  await app.openAs(rider);
+  await app.searchTo(TRIP.to);
+  await app.pressButton('Back to Home');
+  await expect(app.getControl('To: Begumpet')).toBeVisible();
+});

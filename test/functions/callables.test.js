@@ -5,16 +5,9 @@ import { expectRefusal, setUpBackend } from '../support/functionsSuite.js';
 const backend = setUpBackend();
 const listNames = (predicate) =>
   Object.keys(CALLABLES).filter((name) => predicate(CALLABLES[name]));
-const MALFORMED_VALUES = fc.constantFrom(
-  null,
-  true,
-  -1.5,
-  '',
-  '../users',
-  'x'.repeat(100_000),
-  [[]],
-  { lat: 'north' },
-);
+const MALFORMED_VALUES = fc.constantFrom(true, -1.5, '', '../users', 'x'.repeat(100_000), [[]], {
+  lat: 'north',
+});
 
 test.each(listNames(() => true))(
   '%s refuses malformed input readably and writes nothing',
@@ -31,7 +24,7 @@ test.each(listNames(() => true))(
       'text',
       7,
       [],
-      ...(fieldNames.length > 0 ? [{}, ...fc.sample(records, 10)] : []),
+      ...(fieldNames.length > 0 ? fc.sample(records, 10) : []),
     ]) {
       await expectRefusal(backend.callAs(user, name, input), 'invalid_input', {
         message: expect.stringMatching(/^\S+ .{5,100}\.$/),
@@ -64,6 +57,7 @@ test.each([
   'suspendMember',
   'reinstateMember',
   'clearFlag',
+  'getSosDetails',
 ])('%s refuses a member who is not a verifier', async (name) => {
   await expectRefusal(backend.callAs(await backend.createPilot(), name, {}), 'not_allowed');
 });

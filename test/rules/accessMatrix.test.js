@@ -1,3 +1,4 @@
+import { serverTimestamp } from 'firebase/firestore';
 import {
   ACTIVE_USER,
   createBytes,
@@ -18,6 +19,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'payments',
   'refunds',
   'series',
+  'reports',
   'rides/trip/riders',
 ];
 
@@ -73,6 +75,27 @@ const COLLECTIONS = [
     ownerField: 'pilotId',
     data: { riderId: 'rider' },
     allowed: { owner: READ, suspended: READ },
+  },
+  {
+    name: 'ratings',
+    ownerField: 'fromId',
+    data: { toId: 'member' },
+    allowed: { owner: READ, suspended: READ },
+  },
+  {
+    name: 'follows',
+    ownerField: 'followerId',
+    getId: (userId) => `${userId}_${DOCUMENT_ID}`,
+    data: { followeeId: DOCUMENT_ID, createdAt: serverTimestamp() },
+    update: { followeeId: 'member' },
+    allowed: { owner: [...READ, 'delete', 'create'], suspended: READ },
+  },
+  {
+    name: 'sosEvents',
+    ownerField: 'userId',
+    data: { rideId: 'trip', bookingId: null, lat: 17, lng: 78, at: new Date(0) },
+    update: { lat: 18 },
+    allowed: { ...CREATE_ONLY, suspended: CREATE_ONLY.owner },
   },
   ...SERVER_ONLY_COLLECTIONS.map((name) => ({ name, ownerField: 'userId', allowed: {} })),
 ];

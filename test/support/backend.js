@@ -6,7 +6,7 @@ import { seedMember } from '../../dev/seed/seedDatabase.js';
 import { serializeDatetimes } from '../../functions/domain/datetimeFields.js';
 import { getFareRange } from '../../functions/domain/fares.js';
 import { getDistanceKm } from '../../functions/domain/geo.js';
-import { HOUR_MS } from '../../functions/domain/limits.js';
+import { HOUR_MS, MINUTE_MS } from '../../functions/domain/limits.js';
 import { DOCUMENT_KINDS_BY_SUBJECT } from '../../functions/domain/verification.js';
 import { createCallables } from '../../functions/handlers/callables.js';
 import { createPaymentWebhook } from '../../functions/handlers/paymentWebhook.js';
@@ -191,6 +191,24 @@ export class TestBackend {
   async listRefundedAmounts() {
     const refunds = await this.listRecords('fakeRefunds');
     return refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount);
+  }
+
+  async startTrip(ride) {
+    await this.callAs({ id: ride.pilotId }, 'startTrip', { rideId: ride.id });
+  }
+
+  /** Runs a whole trip that departs in a minute, and returns the completed booking. */
+  async completeTrip(pilot, rider) {
+    const ride = await this.publishRide(pilot, { departAt: (await this.clock.now()) + MINUTE_MS });
+    const booking = await this.createPaidBooking(rider, ride);
+    await this.startTrip(ride);
+    await this.callAs(rider, 'markPickedUp', { bookingId: booking.id });
+    await this.callAs(pilot, 'endTrip', { rideId: ride.id });
+    return this.readBooking(booking);
+  }
+
+  createFollow({ id: followerId }, { id: followeeId }) {
+    return this.db.doc(`follows/${followerId}_${followeeId}`).set({ followerId, followeeId });
   }
 
   async createPaidBooking(rider, ride, overrides) {

@@ -57,3 +57,5 @@ export function createProfileSchema(now) {
 export const userIdSchema = defineObject({ userId: defineId('userId') });
 
 export const emptySchema = defineObject({});
+
+export const cursorSchema = defineObject({ cursor: z.nullish(defineId('cursor')) });

@@ -1,6 +1,16 @@
 import * as z from 'zod/mini';
+import { RATING } from '../limits.js';
+import { RATING_TAGS } from '../ratings.js';
 import { PAYMENT_METHODS } from '../statuses.js';
-import { defineId, defineObject, placeField, seatsField } from './fields.js';
+import {
+  defineId,
+  defineInteger,
+  defineObject,
+  defineOptional,
+  defineText,
+  placeField,
+  seatsField,
+} from './fields.js';
 
 const bookingId = defineId('bookingId');
 
@@ -23,3 +33,26 @@ export const cancelBookingSchema = defineObject({
   bookingId,
   expectedRefund: z.nullish(z.int('expectedRefund must be whole paise.')),
 });
+
+const TAGS_MESSAGE = 'Choose tags from the list.';
+
+export const rateBookingSchema = defineObject({
+  bookingId,
+  stars: defineInteger(1, 5, 'Choose 1 to 5 stars.'),
+  tags: defineOptional(
+    z
+      .array(z.enum(RATING_TAGS, TAGS_MESSAGE), TAGS_MESSAGE)
+      .check(z.maxLength(RATING_TAGS.length, TAGS_MESSAGE)),
+    [],
+  ),
+  comment: defineOptional(
+    defineText({
+      minLength: 0,
+      maxLength: RATING.maxCommentLength,
+      message: 'The comment must be text.',
+    }),
+    '',
+  ),
+});
+
+export const sosEventIdSchema = defineObject({ eventId: defineId('eventId') });

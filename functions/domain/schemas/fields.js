@@ -10,6 +10,13 @@ const MAX_RAW_TEXT_LENGTH = 2000;
 
 export const defineObject = (shape) => z.object(shape, REFUSAL_MESSAGES.invalid_input);
 
+// The callable SDK encodes undefined as null, so optional fields accept both.
+export const defineOptional = (schema, defaultValue) =>
+  z.pipe(
+    z.nullish(schema),
+    z.transform((value) => value ?? defaultValue),
+  );
+
 export const defineId = (fieldName) => z.uuid(`${fieldName} must be a UUID.`);
 
 export const defineInteger = (min, max, message) =>

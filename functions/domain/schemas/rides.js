@@ -7,6 +7,7 @@ import {
   defineId,
   defineInteger,
   defineObject,
+  defineOptional,
   defineParsedText,
   genderPrefField,
   placeField,
@@ -22,13 +23,6 @@ const WINDOW_MESSAGE = `windowMinutes must be ${SEARCH.windowMinutes} to ${SEARC
 
 export const rideIdSchema = defineObject({ rideId: defineId('rideId') });
 export const seriesIdSchema = defineObject({ seriesId: defineId('seriesId') });
-
-// The callable SDK encodes undefined as null, so optional fields accept both.
-const defineOptional = (schema, defaultValue) =>
-  z.pipe(
-    z.nullish(schema),
-    z.transform((value) => value ?? defaultValue),
-  );
 
 export const publishRideSchema = defineObject({
   requestId: defineId('requestId'),

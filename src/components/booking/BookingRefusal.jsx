@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { returnToTab } from '../../utils/navigation';
 import { Button, Notice } from '../ui';
 
 export function BookingRefusal({ message, detail = 'Nothing was charged.' }) {
@@ -6,7 +7,7 @@ export function BookingRefusal({ message, detail = 'Nothing was charged.' }) {
   return (
     <>
       <Notice tone="danger" message={message} detail={detail} />
-      <Button label="Back to search" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+      <Button label="Back to search" onPress={() => returnToTab(navigation, 'Home')} />
     </>
   );
 }

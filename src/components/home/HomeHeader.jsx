@@ -7,6 +7,7 @@ import { useGetUpcomingBookingsQuery } from '../../store/api/bookings';
 import { roleViewChanged, selectRoleView } from '../../store/slices/session';
 import { createThemedStyles, PANEL_GLOW, RADIUS, SIZE, SPACE } from '../../theme';
 import { OfflineBanner } from '../layout/OfflineBanner';
+import { ReturnToTripButton } from '../trip/ReturnToTripButton';
 import { ChoiceField, Column, Row, Text, Touchable } from '../ui';
 
 const ROLE_OPTIONS = [
@@ -48,6 +49,7 @@ export function HomeHeader() {
         />
       </Row>
       <OfflineBanner />
+      <ReturnToTripButton />
     </Column>
   );
 }

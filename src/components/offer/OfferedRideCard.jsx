@@ -6,6 +6,7 @@ import { formatDateTime } from '../../../functions/domain/time.js';
 import { formatWeekdays } from '../../utils/labels';
 import { RouteSummary } from '../ride/RouteSummary';
 import { VehicleSummary } from '../ride/VehicleSummary';
+import { ReturnToTripButton } from '../trip/ReturnToTripButton';
 import { Badge, Card, DetailRow, Divider, Row, Text } from '../ui';
 import { RideActions } from './RideActions';
 import { RideBookings } from './RideBookings';
@@ -42,6 +43,7 @@ export function OfferedRideCard({ ride }) {
         </Text>
       )}
       {isRideUnstarted(ride) && <RideActions ride={ride} />}
+      {ride.status === 'in_progress' && <ReturnToTripButton />}
     </Card>
   );
 }

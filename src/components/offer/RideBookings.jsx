@@ -6,13 +6,14 @@ import { useGetRideBookingsQuery } from '../../store/api/rides';
 import { joinDetails } from '../../utils/labels';
 import { BookingStatusBadge } from '../booking/BookingStatusBadge';
 import { ReportButton } from '../booking/ReportButton';
-import { MemberSummary } from '../ride/MemberSummary';
+import { MemberLink } from '../ride/MemberLink';
+import { RateButton } from '../trip/RateButton';
 import { Column, DetailRow, QueryState, Row, Text } from '../ui';
 
 function RiderRow({ booking }) {
   return (
     <Column>
-      <MemberSummary member={booking.rider} />
+      <MemberLink userId={booking.riderId} member={booking.rider} />
       <Row>
         <BookingStatusBadge booking={booking} />
         <Text variant="caption" tone="secondary">
@@ -23,6 +24,7 @@ function RiderRow({ booking }) {
         </Text>
       </Row>
       <Row gap="lg" wraps>
+        <RateButton booking={booking} />
         <ReportButton booking={booking} />
       </Row>
     </Column>

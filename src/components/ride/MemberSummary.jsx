@@ -2,10 +2,10 @@ import { formatGender, formatRating, joinDetails } from '../../utils/labels';
 import { Avatar, Column, Icon, Row, Text } from '../ui';
 
 /** A member's public projection. `children` are placed at the end of the row. */
-export function MemberSummary({ member, children }) {
+export function MemberSummary({ member, avatarSize, children }) {
   return (
     <Row gap="md">
-      <Avatar photoUrl={member.photoUrl} />
+      <Avatar photoUrl={member.photoUrl} size={avatarSize} />
       <Column gap="xxs" fills>
         <Text variant="strong">{member.name}</Text>
         <Row gap="xs" wraps>

@@ -4,15 +4,14 @@ import { Screen } from '../../components/layout/Screen';
 import { MemberSummary } from '../../components/ride/MemberSummary';
 import { Button, QueryState, StatusMessage } from '../../components/ui';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { returnToTab } from '../../utils/navigation';
 
 export function BookingConfirmedScreen({ navigation, route }) {
   return (
     <Screen
       title="Booking confirmed"
       kind="root"
-      footer={
-        <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Upcoming' })} />
-      }
+      footer={<Button label="Done" onPress={() => returnToTab(navigation, 'Upcoming')} />}
     >
       <QueryState query={useBookingQuery(route.params.bookingId)}>
         {(booking) => (

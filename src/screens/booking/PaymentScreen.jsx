@@ -7,6 +7,7 @@ import { PaymentActions } from '../../components/booking/PaymentActions';
 import { Screen } from '../../components/layout/Screen';
 import { QueryState, Text } from '../../components/ui';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { openAboveTabs } from '../../utils/navigation';
 
 export function PaymentScreen({ navigation, route }) {
   const { bookingId } = route.params;
@@ -15,9 +16,7 @@ export function PaymentScreen({ navigation, route }) {
   const isConfirmed = booking?.paidAmount > 0 && !booking.cancelReason;
 
   useEffect(() => {
-    if (!isConfirmed) return;
-    navigation.popToTop();
-    navigation.navigate('BookingConfirmed', { bookingId });
+    if (isConfirmed) openAboveTabs(navigation, 'BookingConfirmed', { bookingId });
   }, [isConfirmed, bookingId, navigation]);
 
   return (

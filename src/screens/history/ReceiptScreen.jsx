@@ -8,7 +8,8 @@ import { FareBreakdown } from '../../components/booking/FareBreakdown';
 import { ReportButton } from '../../components/booking/ReportButton';
 import { Screen } from '../../components/layout/Screen';
 import { RouteMap } from '../../components/map/RouteMap';
-import { MemberSummary } from '../../components/ride/MemberSummary';
+import { MemberLink } from '../../components/ride/MemberLink';
+import { RateButton } from '../../components/trip/RateButton';
 import { Card, DetailRow, Notice, QueryState } from '../../components/ui';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { joinDetails } from '../../utils/labels';
@@ -44,7 +45,8 @@ function Receipt({ booking }) {
         ))}
       </BookingCard>
       <Card>
-        <MemberSummary member={booking.pilot} />
+        <MemberLink userId={booking.pilotId} member={booking.pilot} />
+        <RateButton booking={booking} />
       </Card>
       {isBookingActive(booking) && (
         <RouteMap polyline={ride.polyline} from={ride.from} to={ride.to} />

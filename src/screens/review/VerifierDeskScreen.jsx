@@ -4,6 +4,7 @@ import { AccountCard } from '../../components/review/AccountCard';
 import { ApplicationCard } from '../../components/review/ApplicationCard';
 import { QueueList } from '../../components/review/QueueList';
 import { ReportList } from '../../components/review/ReportList';
+import { SosCard } from '../../components/review/SosCard';
 import { ChoiceField, StatusMessage } from '../../components/ui';
 
 const renderAccount = (user) => <AccountCard user={user} />;
@@ -15,6 +16,7 @@ const QUEUES = [
     renderItem: (review) => <ApplicationCard review={review} />,
   },
   { value: 'reports', label: 'Reports' },
+  { value: 'sos', label: 'SOS', renderItem: (event) => <SosCard event={event} /> },
   { value: 'flagged', label: 'Flagged', renderItem: renderAccount },
   { value: 'suspended', label: 'Suspended', renderItem: renderAccount },
 ];

@@ -4,7 +4,7 @@ import { BookButton } from '../../components/booking/BookButton';
 import { FareBreakdown } from '../../components/booking/FareBreakdown';
 import { Screen } from '../../components/layout/Screen';
 import { RouteMap } from '../../components/map/RouteMap';
-import { MemberSummary } from '../../components/ride/MemberSummary';
+import { MemberLink } from '../../components/ride/MemberLink';
 import { RouteSummary } from '../../components/ride/RouteSummary';
 import { VehicleSummary } from '../../components/ride/VehicleSummary';
 import { Card, DetailRow, Divider, Notice, Text } from '../../components/ui';
@@ -41,7 +41,7 @@ export function RideDetailScreen({ route }) {
         )}
       </Card>
       <Card>
-        <MemberSummary member={ride.pilot} />
+        <MemberLink userId={ride.pilotId} member={ride.pilot} />
         <VehicleSummary vehicle={ride.vehicle} />
         <Text variant="caption" tone="secondary">
           You see the number plate once your booking is confirmed.

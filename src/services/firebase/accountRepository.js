@@ -1,4 +1,14 @@
-import { collection, doc, query, updateDoc, where, writeBatch } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import { ACCOUNT } from '../../../functions/domain/limits.js';
 import { watchDocument, watchQuery } from './listeners';
 
@@ -21,6 +31,12 @@ export function createAccountRepository(db) {
         observer,
       ),
     updateProfile: (userId, changes) => updateDoc(doc(db, 'users', userId), changes),
+    setFollow(followerId, { followeeId, isFollowed }) {
+      const reference = doc(db, 'follows', `${followerId}_${followeeId}`);
+      return isFollowed
+        ? setDoc(reference, { followerId, followeeId, createdAt: serverTimestamp() })
+        : deleteDoc(reference);
+    },
     saveContacts: (userId, contacts) => createContactsBatch(userId, contacts).commit(),
     setUpProfile: (userId, { contacts, ...profile }) =>
       createContactsBatch(userId, contacts)

@@ -2,6 +2,7 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 
 export const createAuthService = (auth) => ({
   watchUserId: (onChange) => onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null)),
+  waitUntilRestored: () => auth.authStateReady(),
   async signIn(token) {
     await signInWithCustomToken(auth, token);
   },

@@ -14,6 +14,7 @@ import { watchQuery } from './listeners';
 
 const QUEUES = {
   reviews: ['reviews', where('state', '==', 'pending'), orderBy('createdAt')],
+  sos: ['sosEvents', orderBy('at', 'desc')],
   flagged: ['users', where('flaggedAt', '>', new Date(0))],
   suspended: ['users', where('status', '==', 'suspended'), orderBy('moderatedAt', 'desc')],
 };

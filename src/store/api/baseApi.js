@@ -25,7 +25,7 @@ async function runRequest(
 
 export const baseApi = createApi({
   baseQuery: runRequest,
-  tagTypes: ['SearchResults', 'Reports'],
+  tagTypes: ['SearchResults', 'Reports', 'Follows'],
   endpoints: () => ({}),
 });
 

@@ -20,7 +20,7 @@ export const {
     openCheckout: build.mutation({
       query: (input) => async (services) => {
         const { checkoutUrl } = await services.callFunction('startCheckout', input);
-        if (checkoutUrl) await services.openCheckout(checkoutUrl);
+        if (checkoutUrl) await services.openUrl(checkoutUrl);
       },
     }),
     syncPayment: build.mutation({ query: createCallableQuery('syncPayment') }),

@@ -9,6 +9,7 @@ const defineReportMutation = (name) => ({
 export const {
   useReportBookingMutation,
   useGetQueueQuery,
+  useGetSosDetailsQuery,
   useListReportsQuery,
   useRefundReportMutation,
   useCloseReportMutation,
@@ -29,6 +30,7 @@ export const {
       providesTags: ['Reports'],
       keepUnusedDataFor: 0,
     }),
+    getSosDetails: build.query({ query: createCallableQuery('getSosDetails') }),
     refundReport: build.mutation(defineReportMutation('refundReport')),
     closeReport: build.mutation(defineReportMutation('closeReport')),
     suspendMember: build.mutation(defineReportMutation('suspendMember')),

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { summarizeRide } from '../../../functions/domain/projections.js';
+import { isBookingSeated } from '../../../functions/domain/statuses.js';
+import { ConfirmedAction } from '../../components/form/ConfirmedAction';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Screen } from '../../components/layout/Screen';
+import { CancelRideButton } from '../../components/offer/RideActions';
+import { PassengerRow } from '../../components/trip/PassengerRow';
+import { TripLayout } from '../../components/trip/TripLayout';
+import { QueryState, Text } from '../../components/ui';
+import { useProfile } from '../../hooks/useSession';
+import { useGetRideBookingsQuery } from '../../store/api/rides';
+import {
+  useEndTripMutation,
+  useGetTripRideQuery,
+  useResumeTrackingMutation,
+} from '../../store/api/trips';
+import { openAboveTabs, returnToTab } from '../../utils/navigation';
+
+export function PilotTripScreen({ navigation }) {
+  const { activeTrip } = useProfile();
+  // Retained, because the server clears `activeTrip` while this screen is still mounted.
+  const [{ rideId, tripLink }] = useState(activeTrip);
+  const rideQuery = useGetTripRideQuery(rideId);
+  const bookingsQuery = useGetRideBookingsQuery(rideId);
+  const endTrip = useEndTripMutation();
+  const [resumeTracking, trackingRequest] = useResumeTrackingMutation();
+  const ride = rideQuery.currentData;
+  const bookings = bookingsQuery.data?.filter(isBookingSeated) ?? [];
+  const carriedBookings = bookings.filter(({ pickedUpAt }) => pickedUpAt);
+  const hasEnded = activeTrip?.rideId !== rideId;
+
+  const leaveTrip = useEffectEvent(() => {
+    if (carriedBookings.length > 0)
+      openAboveTabs(navigation, 'RateTrip', { bookings: carriedBookings });
+    else returnToTab(navigation, 'Home');
+  });
+  useEffect(() => {
+    if (hasEnded) leaveTrip();
+  }, [hasEnded]);
+
+  if (!ride)
+    return (
+      <Screen title="Live trip">
+        <QueryState query={rideQuery} />
+      </Screen>
+    );
+
+  return (
+    <TripLayout
+      trip={{
+        ...summarizeRide(ride),
+        rideId,
+        bookingId: null,
+        plate: ride.plate,
+        tripUrl: tripLink.url,
+      }}
+      status="Trip in progress"
+      staleAction={
+        <SubmitButton
+          label="Share my location"
+          icon="crosshairs-gps"
+          variant="outline"
+          isCompact
+          request={trackingRequest}
+          onPress={() => resumeTracking(rideId)}
+        />
+      }
+      footer={
+        <ConfirmedAction
+          label="End trip"
+          variant="outline"
+          isCompact={false}
+          message="Everyone on board is marked complete, and your position is no longer shared."
+          confirmLabel="Yes, end trip"
+          mutation={endTrip}
+          input={{ rideId }}
+        />
+      }
+    >
+      <QueryState query={bookingsQuery} skeletonRows={1}>
+        {() => (
+          <>
+            {bookings.length === 0 && <Text tone="secondary">Nobody is booked on this ride.</Text>}
+            {bookings.map((booking) => (
+              <PassengerRow key={booking.id} booking={booking} />
+            ))}
+            {carriedBookings.length === 0 && <CancelRideButton ride={ride} />}
+          </>
+        )}
+      </QueryState>
+    </TripLayout>
+  );
+}
