@@ -1,6 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
 import { PAISE_PER_RUPEE } from './fares.js';
-import phoneMetadata from './phoneMetadata.json' with { type: 'json' };
 
 // Excludes U+200C and U+200D, which Telugu spelling requires.
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
@@ -23,8 +21,10 @@ export const normalizeDigits = (text) =>
 
 /** Returns the E.164 form of an Indian mobile number, or null. */
 export function parseMobileNumber(text) {
-  const parsed = parsePhoneNumberFromString(normalizeDigits(text), 'IN', phoneMetadata);
-  return parsed && !parsed.ext && /^\+91[6-9]\d{9}$/.test(parsed.number) ? parsed.number : null;
+  const digits = normalizeDigits(text).replace(/^tel:|[\s().\u2010-\u2015-]/gi, '');
+  // An optional country code (+91, 91, 091 or 0091), an optional trunk 0, then the national number.
+  const [, nationalNumber] = digits.match(/^(?:(?:\+|0{0,2})91)?0?([6-9]\d{9})$/) ?? [];
+  return nationalNumber ? `+91${nationalNumber}` : null;
 }
 
 export const formatMobileNumber = (phone) => phone.replace(/^(\+91)(\d{5})/, '$1 $2 ');

@@ -40,9 +40,7 @@ function dropOutliers(settlements) {
 /** Returns grid points, labelled by Natural Earth, wherever the survey has no point nearby. */
 function fillUnsurveyedLand(surveyedPoints, naturalEarth) {
   const index = indexPoints(surveyedPoints);
-  const findState = createStateLocator({
-    features: naturalEarth.filter(({ properties }) => properties.code !== 'PY'),
-  });
+  const findState = createStateLocator(naturalEarth.filter(({ code }) => code !== 'PY'));
   const gridPoints = [];
   for (let lat = BOUNDS.south; lat < BOUNDS.north; lat += GRID_SPACING_KM * LAT_PER_KM) {
     for (let lng = BOUNDS.west; lng < BOUNDS.east; lng += GRID_SPACING_KM * LNG_PER_KM) {
@@ -91,7 +89,7 @@ function computeCoastalLand(naturalEarth) {
 
 /** Natural Earth draws Yanam, Puducherry's only part north of 16°, south-west of its true position. */
 function computeYanam(naturalEarth) {
-  const puducherry = naturalEarth.find(({ properties }) => properties.code === 'PY');
+  const puducherry = naturalEarth.find(({ code }) => code === 'PY');
   const [ring] = puducherry.geometry.coordinates.find(([[[, lat]]]) => lat > 16);
   return [
     ring.map((position) => ruler.offset(position, YANAM_OFFSET_KM.east, YANAM_OFFSET_KM.north)),

@@ -2,9 +2,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { runScript } from '../runScript.js';
-import { buildOutline } from './buildOutline.js';
+import { buildOutline, encodeOutline } from './buildOutline.js';
 
-const OUTPUT_URL = new URL('../../functions/domain/area/outline.json', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('../../functions/domain/area/', import.meta.url);
 
 await runScript(() => {
   const { positionals, values } = parseArgs({
@@ -20,6 +20,10 @@ await runScript(() => {
 
   const outline = buildOutline(collection, credit);
   const json = `${JSON.stringify(outline)}\n`;
-  writeFileSync(OUTPUT_URL, json);
+  writeFileSync(new URL('outline.json', OUTPUT_DIRECTORY), json);
+  writeFileSync(
+    new URL('outline.encoded.json', OUTPUT_DIRECTORY),
+    `${JSON.stringify(encodeOutline(outline))}\n`,
+  );
   console.log(`Installed outline ${outline.version} (${Buffer.byteLength(json)} bytes)`);
 });

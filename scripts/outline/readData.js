@@ -24,13 +24,13 @@ export function readPoints(path) {
 
 export const readNamedPlaces = () => readPoints(`${DATA_DIRECTORY}/named-places.csv`);
 
-/** Returns the two states and their neighbours as MultiPolygon features. */
+/** Returns the two states and their neighbours as `{ code, geometry }`. */
 export function readNaturalEarth() {
   const { features } = JSON.parse(
     readFileSync(`${DATA_DIRECTORY}/natural-earth-states.geojson`, 'utf8'),
   );
   return features.map((state) => ({
-    ...state,
+    code: state.properties.code,
     geometry: createMultiPolygon(listPolygons(state.geometry)),
   }));
 }

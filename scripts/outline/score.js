@@ -15,7 +15,7 @@ await runScript(() => {
   const [path] = process.argv.slice(2);
   if (!path) throw new Error('Expected one argument: <check-points.csv>');
   const points = readPoints(path);
-  const findNaturalEarthState = createStateLocator({ features: readNaturalEarth() });
+  const findNaturalEarthState = createStateLocator(readNaturalEarth());
   const scorePoints = (bandPoints) => ({
     points: bandPoints.length,
     'wrong: outline': listErrors(bandPoints, isInsideArea).length,

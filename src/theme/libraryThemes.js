@@ -1,10 +1,11 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot map MD3DarkTheme: importing it would bundle the whole library.
+import { DefaultTheme as baseTheme } from 'react-native-paper';
 
 export function buildPaperTheme(palette) {
-  const baseTheme = palette.isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
+    dark: palette.isDark,
     colors: {
       ...baseTheme.colors,
       primary: palette.gold,

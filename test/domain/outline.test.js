@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
-import { buildOutline } from '../../scripts/outline/buildOutline.js';
-import { readNaturalEarth } from '../../scripts/outline/readData.js';
+import { readFileSync, statSync } from 'node:fs';
+import encodedOutline from '../../functions/domain/area/outline.encoded.json' with { type: 'json' };
+import outline from '../../functions/domain/area/outline.json' with { type: 'json' };
+import { buildOutline, encodeOutline } from '../../scripts/outline/buildOutline.js';
 
 const createBox = (name, west, east) => ({
   properties: { ST_NM: name },
@@ -23,8 +24,13 @@ test('the committed outline is at most 150 KB', () => {
   expect(statSync('functions/domain/area/outline.json').size).toBeLessThanOrEqual(150_000);
 });
 
+test('outline.encoded.json matches outline.json', () => {
+  expect(encodedOutline).toEqual(encodeOutline(outline));
+});
+
 test('buildOutline keeps only the two states of a larger collection', () => {
-  const { features } = buildOutline({ features: readNaturalEarth() }, 'Natural Earth');
+  const collection = JSON.parse(readFileSync('scripts/outline/data/natural-earth-states.geojson'));
+  const { features } = buildOutline(collection, 'Natural Earth');
   expect(features.map(({ properties }) => properties.code)).toEqual(['AP', 'TG']);
 });
 

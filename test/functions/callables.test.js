@@ -13,7 +13,8 @@ test.each(listNames(() => true))(
   '%s refuses malformed input readably and writes nothing',
   async (name) => {
     const user = await backend.createRider({ roles: ['rider', 'pilot', 'verifier'] });
-    const fieldNames = Object.keys(CALLABLES[name].schema.shape);
+    const { schema } = CALLABLES[name];
+    const fieldNames = Object.keys(schema.shape ?? schema.innerType().shape);
     const records = fc.record(
       Object.fromEntries(fieldNames.map((field) => [field, MALFORMED_VALUES])),
     );

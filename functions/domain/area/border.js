@@ -1,7 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 import { toPoint, toPosition } from '../geo.js';
 import { decodePolyline } from '../routes.js';
-import outline from './outline.json' with { type: 'json' };
+import outline from './outline.encoded.json' with { type: 'json' };
 
 let borderPolygons;
 let borderLines;

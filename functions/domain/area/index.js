@@ -1,8 +1,9 @@
 import CheapRuler from 'cheap-ruler';
 import { getDistanceKm, isValidPoint, toPoint, toPosition } from '../geo.js';
 import { REFUSAL_MESSAGES, Refusal } from '../refusals.js';
+import { decodePolyline } from '../routes.js';
 import { findNearestBorderPoint } from './border.js';
-import outline from './outline.json' with { type: 'json' };
+import outline from './outline.encoded.json' with { type: 'json' };
 import { createStateLocator } from './stateLocator.js';
 
 export const OUTLINE_VERSION = outline.version;
@@ -15,7 +16,14 @@ const INSET_BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);
 // A map rounds its centre to a pixel, so a suggested pin needs this margin to stay inside.
 const CLEARANCE_KM = 0.03;
 
-const findState = createStateLocator(outline);
+const decodeRings = (rings) => rings.map((ring) => decodePolyline(ring).map(toPosition));
+
+const findState = createStateLocator(
+  outline.states.map(({ code, polygons }) => ({
+    code,
+    geometry: { type: 'MultiPolygon', coordinates: polygons.map(decodeRings) },
+  })),
+);
 
 /** Returns `{ status: 'inside', state }`, `{ status: 'outside' }` or `{ status: 'invalid' }`. */
 export function locatePoint(point) {

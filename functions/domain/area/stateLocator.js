@@ -45,14 +45,10 @@ function createClipCache(cellDegrees, getSourceStates) {
 }
 
 /**
- * Returns `findState(lat, lng)`: the code of the MultiPolygon feature of `outline` that contains
+ * Returns `findState(lat, lng)`: the `code` of the state whose MultiPolygon `geometry` contains
  * the point, boundary included, or null. Each lookup tests only the vertices of one small cell.
  */
-export function createStateLocator(outline) {
-  const states = outline.features.map(({ properties, geometry }) => ({
-    code: properties.code,
-    geometry,
-  }));
+export function createStateLocator(states) {
   const getCoarseStates = createClipCache(COARSE_CELL_DEGREES, () => states);
   const getFineStates = createClipCache(FINE_CELL_DEGREES, getCoarseStates);
 

@@ -1,9 +1,17 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { ACCOUNT, SIGN_IN } from '../limits.js';
 import { GENDERS } from '../statuses.js';
 import { normalizeDigits } from '../text.js';
 import { getAgeYears } from '../time.js';
-import { defineId, defineObject, defineParsedText, defineText, phoneField } from './fields.js';
+import {
+  defineChoice,
+  defineId,
+  defineList,
+  defineObject,
+  defineParsedText,
+  defineText,
+  phoneField,
+} from './fields.js';
 
 /** Extracts the code from "123456", "123 456" or a pasted SMS. Returns null if it is ambiguous. */
 function parseCode(text) {
@@ -15,13 +23,13 @@ function parseCode(text) {
   return codes.length === 1 ? codes[0] : null;
 }
 
+const DOB_MESSAGE = 'Choose your date of birth.';
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}\u200c\u200d .'’-]*$/u;
 
 const contactNameField = defineText({ maxLength: ACCOUNT.maxNameLength, message: 'Enter a name.' });
 
-const memberNameField = z.pipe(
-  contactNameField,
-  z.string().check(z.regex(NAME_PATTERN, 'Use only letters, spaces and dots in your name.')),
+const memberNameField = contactNameField.pipe(
+  z.string().regex(NAME_PATTERN, 'Use only letters, spaces and dots in your name.'),
 );
 
 export const requestCodeSchema = defineObject({ phone: phoneField });
@@ -31,26 +39,28 @@ export const verifyCodeSchema = defineObject({
   code: defineParsedText(parseCode, `Enter the ${SIGN_IN.codeLength}-digit code from the SMS.`),
 });
 
-const contactsField = z
-  .array(defineObject({ name: contactNameField, phone: phoneField }))
-  .check(z.maxLength(ACCOUNT.maxEmergencyContacts));
+const contactsField = defineList(
+  defineObject({ name: contactNameField, phone: phoneField }),
+  ACCOUNT.maxEmergencyContacts,
+  `Add at most ${ACCOUNT.maxEmergencyContacts} contacts.`,
+);
 
 export const contactsSchema = defineObject({ contacts: contactsField });
 
 export function createProfileSchema(now) {
-  const ageCheck = z.string().check(
-    z.refine(
+  const ageCheck = z
+    .string()
+    .refine(
       (dob) => getAgeYears(dob, now) >= ACCOUNT.minAgeYears,
       `You must be ${ACCOUNT.minAgeYears} or older to use Veldam.`,
-    ),
-    z.refine((dob) => getAgeYears(dob, now) <= ACCOUNT.maxAgeYears, 'Check the year of birth.'),
-  );
+    )
+    .refine((dob) => getAgeYears(dob, now) <= ACCOUNT.maxAgeYears, 'Check the year of birth.');
   return defineObject({
     name: memberNameField,
-    gender: z.enum(GENDERS, 'Choose your gender.'),
-    dob: z.pipe(z.iso.date('Choose your date of birth.'), ageCheck),
-    photoUrl: z.nullable(z.string()),
-    contacts: z.optional(contactsField),
+    gender: defineChoice(GENDERS, 'Choose your gender.'),
+    dob: z.string({ message: DOB_MESSAGE }).date(DOB_MESSAGE).pipe(ageCheck),
+    photoUrl: z.string().nullable(),
+    contacts: contactsField.optional(),
   });
 }
 
@@ -58,4 +68,4 @@ export const userIdSchema = defineObject({ userId: defineId('userId') });
 
 export const emptySchema = defineObject({});
 
-export const cursorSchema = defineObject({ cursor: z.nullish(defineId('cursor')) });
+export const cursorSchema = defineObject({ cursor: defineId('cursor').nullish() });

@@ -1,9 +1,10 @@
-import * as z from 'zod/mini';
 import { RATING } from '../limits.js';
 import { RATING_TAGS } from '../ratings.js';
 import { PAYMENT_METHODS } from '../statuses.js';
 import {
+  defineChoice,
   defineId,
+  defineList,
   defineInteger,
   defineObject,
   defineOptional,
@@ -26,12 +27,12 @@ export const bookRideSchema = defineObject({
 
 export const startCheckoutSchema = defineObject({
   bookingId,
-  method: z.enum(PAYMENT_METHODS, 'Choose card or UPI.'),
+  method: defineChoice(PAYMENT_METHODS, 'Choose card or UPI.'),
 });
 
 export const cancelBookingSchema = defineObject({
   bookingId,
-  expectedRefund: z.nullish(z.int('expectedRefund must be whole paise.')),
+  expectedRefund: defineInteger(0, Infinity, 'expectedRefund must be whole paise.').nullish(),
 });
 
 const TAGS_MESSAGE = 'Choose tags from the list.';
@@ -40,9 +41,7 @@ export const rateBookingSchema = defineObject({
   bookingId,
   stars: defineInteger(1, 5, 'Choose 1 to 5 stars.'),
   tags: defineOptional(
-    z
-      .array(z.enum(RATING_TAGS, TAGS_MESSAGE), TAGS_MESSAGE)
-      .check(z.maxLength(RATING_TAGS.length, TAGS_MESSAGE)),
+    defineList(defineChoice(RATING_TAGS, TAGS_MESSAGE), RATING_TAGS.length, TAGS_MESSAGE),
     [],
   ),
   comment: defineOptional(

@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// The v3 entry, because the others add about 400 KB of locales and converters to the phone bundle.
+import { z } from 'zod/v3';
 import { isValidPoint } from '../geo.js';
 import { MAX_SEATS, ROUTE } from '../limits.js';
 import { REFUSAL_MESSAGES, Refusal } from '../refusals.js';
@@ -8,37 +9,42 @@ import { normalizeText, parseMobileNumber } from '../text.js';
 // Bounds the work of normalization, which runs before each field's own length check.
 const MAX_RAW_TEXT_LENGTH = 2000;
 
-export const defineObject = (shape) => z.object(shape, REFUSAL_MESSAGES.invalid_input);
+export const defineObject = (shape, message = REFUSAL_MESSAGES.invalid_input) =>
+  z.object(shape, { message });
+
+export const defineChoice = (values, message) => z.enum(values, { message });
+
+export const defineId = (fieldName, message = `${fieldName} must be a UUID.`) =>
+  z.string({ message }).uuid(message);
+
+export const defineInteger = (min, max, message) =>
+  z.number({ message }).int(message).min(min, message).max(max, message);
+
+/** Checks the length before the items, so that an oversized list is refused quickly. */
+export const defineList = (itemSchema, maxLength, message) =>
+  z
+    .custom((value) => Array.isArray(value) && value.length <= maxLength, message)
+    .pipe(z.array(itemSchema));
 
 // The callable SDK encodes undefined as null, so optional fields accept both.
 export const defineOptional = (schema, defaultValue) =>
-  z.pipe(
-    z.nullish(schema),
-    z.transform((value) => value ?? defaultValue),
-  );
-
-export const defineId = (fieldName) => z.uuid(`${fieldName} must be a UUID.`);
-
-export const defineInteger = (min, max, message) =>
-  z.int(message).check(z.gte(min, message), z.lte(max, message));
+  schema.nullish().transform((value) => value ?? defaultValue);
 
 /** A string converted by `parse`, which returns null for invalid input. */
-export function defineParsedText(parse, message) {
-  const rawText = z.string(message).check(z.maxLength(MAX_RAW_TEXT_LENGTH, message));
-  return z.pipe(rawText, z.transform(parse)).check(z.refine((value) => value !== null, message));
-}
+export const defineParsedText = (parse, message) =>
+  z
+    .string({ message })
+    .max(MAX_RAW_TEXT_LENGTH, message)
+    .transform(parse)
+    .refine((value) => value !== null, message);
 
 export function defineText({ minLength = 1, maxLength, message }) {
   const lengthMessage = `Use at most ${maxLength} characters.`;
-  const rawText = z.string(message).check(z.maxLength(MAX_RAW_TEXT_LENGTH, lengthMessage));
-  const normalizedText = z
-    .string()
-    .check(
-      z.overwrite(normalizeText),
-      z.minLength(minLength, message),
-      z.maxLength(maxLength, lengthMessage),
-    );
-  return z.pipe(rawText, normalizedText);
+  return z
+    .string({ message })
+    .max(MAX_RAW_TEXT_LENGTH, lengthMessage)
+    .transform(normalizeText)
+    .pipe(z.string().min(minLength, message).max(maxLength, lengthMessage));
 }
 
 export const phoneField = defineParsedText(
@@ -51,27 +57,28 @@ export const labelField = defineText({
   message: 'Give this place a name.',
 });
 
-const coordinates = {
-  lat: z.number(REFUSAL_MESSAGES.invalid_position),
-  lng: z.number(REFUSAL_MESSAGES.invalid_position),
-};
+const coordinateField = z.number({ message: REFUSAL_MESSAGES.invalid_position });
 
-const defineLocation = (shape) =>
-  z
-    .object(shape, 'Choose this place on the map.')
-    .check(z.refine(isValidPoint, REFUSAL_MESSAGES.invalid_position));
+const defineLocation = (extraFields) =>
+  defineObject(
+    { lat: coordinateField, lng: coordinateField, ...extraFields },
+    'Choose this place on the map.',
+  ).refine(isValidPoint, REFUSAL_MESSAGES.invalid_position);
 
-export const pointField = defineLocation(coordinates);
-export const placeField = defineLocation({ ...coordinates, label: labelField });
+export const pointField = defineLocation({});
+export const placeField = defineLocation({ label: labelField });
 
-export const datetimeField = z.pipe(
-  z.iso.datetime({ offset: true, error: 'Choose a date and time.' }),
-  z.transform(Date.parse),
-);
+export const DATETIME_MESSAGE = 'Choose a date and time.';
+
+export const datetimeField = z
+  .string({ message: DATETIME_MESSAGE })
+  .datetime({ offset: true, message: DATETIME_MESSAGE })
+  .transform(Date.parse)
+  .refine(Number.isFinite, DATETIME_MESSAGE);
 
 export const seatsField = defineInteger(1, MAX_SEATS.car, `Choose 1 to ${MAX_SEATS.car} seats.`);
-export const vehicleTypeField = z.enum(VEHICLE_TYPES, 'Choose bike or car.');
-export const genderPrefField = z.enum(GENDER_PREFERENCES, 'Choose a gender preference.');
+export const vehicleTypeField = defineChoice(VEHICLE_TYPES, 'Choose bike or car.');
+export const genderPrefField = defineChoice(GENDER_PREFERENCES, 'Choose a gender preference.');
 
 /** Returns the parsed input, or throws an `invalid_input` Refusal that names the first bad field. */
 export function parseInput(schema, input) {

@@ -1,11 +1,12 @@
-import * as z from 'zod/mini';
 import { PAISE_PER_RUPEE } from '../fares.js';
 import { ROUTE, SEARCH } from '../limits.js';
 import { parseWholeRupees } from '../text.js';
 import {
+  DATETIME_MESSAGE,
   datetimeField,
   defineId,
   defineInteger,
+  defineList,
   defineObject,
   defineOptional,
   defineParsedText,
@@ -26,30 +27,23 @@ export const seriesIdSchema = defineObject({ seriesId: defineId('seriesId') });
 
 export const publishRideSchema = defineObject({
   requestId: defineId('requestId'),
-  vehicleId: z.uuid('Choose a vehicle.'),
+  vehicleId: defineId('vehicleId', 'Choose a vehicle.'),
   from: placeField,
   to: placeField,
-  via: defineOptional(
-    z.array(pointField, VIA_MESSAGE).check(z.maxLength(ROUTE.maxViaPins, VIA_MESSAGE)),
-    [],
-  ),
+  via: defineOptional(defineList(pointField, ROUTE.maxViaPins, VIA_MESSAGE), []),
   departAt: datetimeField,
   seats: seatsField,
-  farePerSeat: z
-    .int(FARE_MESSAGE)
-    .check(z.gte(0, FARE_MESSAGE), z.multipleOf(PAISE_PER_RUPEE, FARE_MESSAGE)),
+  farePerSeat: defineInteger(0, Infinity, FARE_MESSAGE).multipleOf(PAISE_PER_RUPEE, FARE_MESSAGE),
   genderPref: genderPrefField,
   repeatDays: defineOptional(
-    z
-      .array(defineInteger(1, 7, REPEAT_MESSAGE), REPEAT_MESSAGE)
-      .check(z.maxLength(7, REPEAT_MESSAGE)),
+    defineList(defineInteger(1, 7, REPEAT_MESSAGE), 7, REPEAT_MESSAGE),
     [],
   ),
 });
 
 /** The form holds the departure as epoch milliseconds and the fare as typed rupees. */
-export const offerFormSchema = z.extend(z.omit(publishRideSchema, { requestId: true }), {
-  departAt: z.number('Choose a date and time.'),
+export const offerFormSchema = publishRideSchema.omit({ requestId: true }).extend({
+  departAt: defineInteger(0, Infinity, DATETIME_MESSAGE),
   farePerSeat: defineParsedText(parseWholeRupees, FARE_MESSAGE),
 });
 
