@@ -16,6 +16,9 @@ if (missingNames.length > 0) {
   throw new Error(`Missing environment variables: ${missingNames.join(', ')}. See .env.example.`);
 }
 
+const LOCATION_PURPOSE =
+  'Veldam uses your location to set your pickup point, for SOS, and to show riders where you are during a trip you drive.';
+
 module.exports = {
   name: 'Veldam',
   slug: 'veldam',
@@ -52,11 +55,11 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Veldam uses your location to set your pickup point, and to show riders where you are during a trip you drive.',
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        // Never requested, but App Store validation requires a text for every API that is linked.
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: LOCATION_PURPOSE,
+        motionUsagePermission: 'Veldam does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

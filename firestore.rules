@@ -122,9 +122,10 @@ service cloud.firestore {
 
     // Documents and images are immutable, so a decision applies to exactly what the verifier saw.
     match /verificationImages/{fileKey} {
+      // 933,336 characters encode 700,000 bytes.
       function isValidImage(image) {
-        return hasExactKeys(image, ['userId', 'bytes']) && isUuid(fileKey)
-          && image.bytes is bytes && image.bytes.size() > 0 && image.bytes.size() <= 700000;
+        return hasExactKeys(image, ['userId', 'base64']) && isUuid(fileKey)
+          && image.base64.size() <= 933336 && image.base64.matches('[A-Za-z0-9+/=]+');
       }
 
       allow read: if isCaller(resource.data.userId) || isVerifier();

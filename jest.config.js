@@ -16,7 +16,7 @@ const ESM_PACKAGES = [
 const defineNodeProject = (name) => ({
   displayName: name,
   testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
-  transformIgnorePatterns: ['/node_modules/(?!cheap-ruler)'],
+  transformIgnorePatterns: ['/node_modules/(?!cheap-ruler|p-timeout)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpNode.js'],
 });
 
@@ -26,6 +26,7 @@ function defineAppProject(platform) {
   return {
     ...preset,
     displayName: platform,
+    testEnvironment: '<rootDir>/test/app/environment.cjs',
     testMatch: ['<rootDir>/test/app/**/*.test.{js,jsx}'],
     transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -40,7 +41,7 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: 3,
   projects: [
-    ...['domain', 'rules', 'functions'].map(defineNodeProject),
+    ...['domain', 'rules', 'functions', 'contracts', 'indexes'].map(defineNodeProject),
     ...['android', 'ios'].map(defineAppProject),
   ],
 };

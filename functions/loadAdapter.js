@@ -1,5 +1,9 @@
 import { error as logError } from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 import { Refusal } from './domain/refusals.js';
+
+// Below the phone's 15-second request timeout, so that the user receives the refusal.
+const ADAPTER_TIMEOUT_MS = 8000;
 
 async function importAdapter({ setting, methods }) {
   const specifier = process.env[setting];
@@ -22,7 +26,9 @@ export function loadAdapter(port) {
         logError(`Cannot load the adapter named by ${port.setting}: ${error.message}`);
         throw new Refusal('not_configured');
       });
-      return adapter[method](...args);
+      return pTimeout(Promise.resolve(adapter[method](...args)), {
+        milliseconds: ADAPTER_TIMEOUT_MS,
+      });
     };
   return Object.fromEntries(port.methods.map((method) => [method, createDelegate(method)]));
 }

@@ -8,7 +8,15 @@ import { listEarnings } from '../functions/services/earnings.js';
 import { connectProject } from './connectProject.js';
 import { runScript } from './runScript.js';
 
-const COLUMNS = ['pilotId', 'name', 'phone', 'rupees', 'bookingCount', 'unfinishedCount'];
+const COLUMNS = [
+  'pilotId',
+  'name',
+  'phone',
+  'rupees',
+  'bookingCount',
+  'unfinishedCount',
+  'purgeDate',
+];
 
 function parseDateOption(name, value = '') {
   const epochMs = parseIsoDate(value);
@@ -29,6 +37,7 @@ await runScript(async () => {
   const rows = earnings.map((row) => ({
     ...row,
     rupees: (row.amount / PAISE_PER_RUPEE).toFixed(2),
+    purgeDate: row.purgeAt && formatIsoDate(row.purgeAt),
   }));
   process.stdout.write(stringify(rows, { header: true, columns: COLUMNS, escape_formulas: true }));
 });

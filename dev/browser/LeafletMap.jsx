@@ -24,7 +24,7 @@ const CITIES = [
 
 const createLabels = (places) =>
   places.map((place) => {
-    const html = `<span style="white-space:nowrap;font:11px system-ui">• ${place.label}</span>`;
+    const html = `<span style="white-space:nowrap;font:11px system-ui">•&ensp;&thinsp; ${place.label}</span>`;
     const icon = divIcon({ className: '', html, iconAnchor: [2, 9] });
     return (
       <Marker key={place.label} position={place} icon={icon} interactive={false} keyboard={false} />
@@ -52,7 +52,7 @@ function CameraController({ camera, onCenterChange, onPress }) {
       [lat - latSpan / 2, lng - lngSpan / 2],
       [lat + latSpan / 2, lng + lngSpan / 2],
     ];
-    map.setView([lat, lng], map.getBoundsZoom(bounds), { animate: false, reset: true });
+    map.setView([lat, lng], latSpan ? map.getBoundsZoom(bounds) : map.getZoom(), { reset: true });
   }, [map, camera]);
 
   useEffect(() => {

@@ -14,7 +14,7 @@ export function createDevServices() {
   connectEmulators(firebase, emulatorHost);
 
   return {
-    ...createCoreServices(firebase, createSimulatedDrive(firebase.db)),
+    ...createCoreServices(firebase, createSimulatedDrive(firebase)),
     emulatorHost,
     contacts: {
       pickContact: async () => ({ name: 'Amma', phones: ['040 2345 6789', '098480 12345'] }),

@@ -17,6 +17,7 @@ const readPosition = () => JSON.parse(localStorage.getItem(POSITION_STORAGE_KEY)
 
 export const simulatedLocation = {
   requestPermission: async () => !readPosition().isDenied,
+  isPrecise: async () => true,
   getFix() {
     const { lat, lng, accuracyM = 15, isUnresponsive } = readPosition();
     return isUnresponsive ? new Promise(() => {}) : Promise.resolve({ lat, lng, accuracyM });

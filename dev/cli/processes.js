@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
 import { EMULATOR_ENVIRONMENT, PORTS, PROJECT_ID } from '../emulators.js';
+import { assertPrerequisites, findChromium } from './prerequisites.js';
 
 export const EMULATOR_LOG_PATH = 'emulators.log';
 
@@ -76,16 +77,22 @@ export const describeEmulators = (configPath = 'firebase.dev.json') => ({
   env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
 });
 
-/** Starts the emulators and serves a production web build of the dev entry. */
-export async function startTestServers({ startServer }) {
-  await Promise.all([
-    startServer(describeEmulators()),
-    runCommand('expo', ['export', '--platform', 'web', '--output-dir', 'dist', 'dev']),
-  ]);
-  await startServer({
-    command: 'sirv',
-    args: ['dev/dist', '--port', String(PORTS.app)],
-    readyText: 'ready',
-    logPath: 'web.log',
-  });
+/** Calls `runTasks` while the emulators and a production web build of the dev entry are running. */
+export async function runWithTestServers(runTasks) {
+  await assertPrerequisites();
+  findChromium();
+  await runCommand('expo', ['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);
+  const { startServer, stopAll } = createProcessGroup();
+  try {
+    await startServer(describeEmulators());
+    await startServer({
+      command: 'sirv',
+      args: ['dev/dist', '--port', String(PORTS.app)],
+      readyText: 'ready',
+      logPath: 'web.log',
+    });
+    await runTasks();
+  } finally {
+    await stopAll();
+  }
 }

@@ -1,12 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { runScript } from '../../scripts/runScript.js';
-import { assertPrerequisites, findChromium } from './prerequisites.js';
-import {
-  createProcessGroup,
-  EMULATOR_LOG_PATH,
-  runCommand,
-  startTestServers,
-} from './processes.js';
+import { EMULATOR_LOG_PATH, runCommand, runWithTestServers } from './processes.js';
 
 function assertNoExternalRequests() {
   if (readFileSync(EMULATOR_LOG_PATH, 'utf8').includes('External network resource requested')) {
@@ -14,16 +8,15 @@ function assertNoExternalRequests() {
   }
 }
 
-await runScript(async () => {
-  await assertPrerequisites();
-  findChromium();
-  const processes = createProcessGroup();
-  try {
-    await startTestServers(processes);
-    await runCommand('jest', []);
-    await runCommand('playwright', ['test']);
-    assertNoExternalRequests();
-  } finally {
-    await processes.stopAll();
-  }
-});
+async function runAllTests() {
+  await runCommand('jest', ['--ignoreProjects', 'indexes']);
+  await runCommand('playwright', ['test']);
+  // Last, because it checks the queries that all other tests made.
+  await runCommand('jest', ['--selectProjects', 'indexes']);
+  assertNoExternalRequests();
+}
+
+// With arguments, runs that command instead: npm test -- jest payments
+const [command, ...args] = process.argv.slice(2);
+
+await runScript(() => runWithTestServers(command ? () => runCommand(command, args) : runAllTests));

@@ -22,6 +22,7 @@ export const ACCOUNT = Object.freeze({
   // Leaves 9 days of the 30-day deadline for retries of the purge job.
   purgeDelayMs: 21 * DAY_MS,
   maxReasonLength: 500,
+  maxReportsPerBooking: 5,
   queuePageSize: 25,
 });
 
@@ -60,6 +61,7 @@ export const SEARCH = Object.freeze({
 
 export const BOOKING = Object.freeze({
   holdDurationMs: 10 * MINUTE_MS,
+  maxHoldsPerRider: 3,
   maxCheckouts: 10,
   fullRefundNoticeMs: 60 * MINUTE_MS,
   lateRefundPercent: 50,
@@ -73,6 +75,8 @@ export const TRIP = Object.freeze({
   pingIntervalMs: 5 * SECOND_MS,
   stalePingAgeMs: 30 * SECOND_MS,
   pingTimeoutMs: 3 * HOUR_MS,
+  maxPingInaccuracyM: 500,
+  sosAfterTripMs: 3 * HOUR_MS,
   emergencyNumber: '112',
 });
 

@@ -1,7 +1,9 @@
 import { checkTrip } from './area/index.js';
+import { coarsenEnds } from './coarsening.js';
 import { getDistanceKm } from './geo.js';
 import { MINUTE_MS, SEARCH } from './limits.js';
 import { getRideEnds } from './routes.js';
+import { isVerified } from './statuses.js';
 
 export const fitsGenderPreference = (preference, gender) =>
   preference === 'any' || preference === gender;
@@ -27,6 +29,8 @@ export function matchesRoute(rideEnds, searchEnds) {
 
 export function matchesSearch(ride, search, rider, now) {
   const rideEnds = getRideEnds(ride);
+  // Otherwise the edge of the radius would reveal the exact point to an unverified member.
+  const visibleEnds = isVerified(rider) ? rideEnds : coarsenEnds(rideEnds);
   return (
     ride.status === 'open' &&
     ride.pilotId !== rider.id &&
@@ -35,7 +39,7 @@ export function matchesSearch(ride, search, rider, now) {
     ride.departAt > now &&
     Math.abs(ride.departAt - search.departAt) <= search.windowMinutes * MINUTE_MS &&
     fitsGenderBothWays(ride, rider.gender, search.genderPref) &&
-    matchesRoute(rideEnds, search) &&
+    matchesRoute(visibleEnds, search) &&
     checkTrip(rideEnds).status === 'inside'
   );
 }

@@ -1,5 +1,5 @@
+import { coarsenDistance, coarsenEnds, coarsenPoint } from './coarsening.js';
 import { getDistanceKm } from './geo.js';
-import { SEARCH } from './limits.js';
 import { decodePolyline, encodePolyline, getRideEnds } from './routes.js';
 import { isVerified } from './statuses.js';
 
@@ -36,21 +36,9 @@ export function summarizeRide(ride) {
   };
 }
 
-const roundToStep = (value, step) => Number((Math.round(value / step) * step).toFixed(5));
-
-const coarsenPoint = (point) => ({
-  ...point,
-  lat: roundToStep(point.lat, SEARCH.coarseGridDegrees),
-  lng: roundToStep(point.lng, SEARCH.coarseGridDegrees),
-});
-
-const coarsenDistance = (distanceKm) =>
-  Math.max(SEARCH.coarseDistanceKm, roundToStep(distanceKm, SEARCH.coarseDistanceKm));
-
 // Distances are measured from the coarsened points; exact ones would allow trilateration.
 function coarsenSearchResult(result, search) {
-  const from = coarsenPoint(result.from);
-  const to = coarsenPoint(result.to);
+  const { from, to } = coarsenEnds(result);
   return {
     ...result,
     from,

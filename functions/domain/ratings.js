@@ -5,7 +5,7 @@ export const RATING_TAGS = ['On time', 'Courteous', 'Felt safe', 'Late', 'Rude',
 export const getBookingRole = (booking, userId) => (booking.riderId === userId ? 'rider' : 'pilot');
 
 export function getRatingRefusal(booking, userId, now) {
-  if (booking.status !== 'completed') return 'rating_unavailable';
+  if (!booking.completedAt) return 'rating_unavailable';
   if (booking.ratedBy.includes(getBookingRole(booking, userId))) return 'already_rated';
   return now > booking.completedAt + RATING.windowMs ? 'rating_expired' : null;
 }

@@ -3,7 +3,7 @@ import { isBookingActive } from './statuses.js';
 
 const sumAmounts = (refunds) => refunds.reduce((total, { amount }) => total + amount, 0);
 
-export const getLateRefundAmount = (booking) =>
+const getLateRefundAmount = (booking) =>
   Math.round((booking.paidAmount * BOOKING.lateRefundPercent) / 100);
 
 export const canRiderCancel = (booking) =>
@@ -15,6 +15,10 @@ export function getRiderRefundAmount(booking, now) {
   const isPilotLate = now - booking.departAt >= BOOKING.freeCancellationDelayMs;
   return isEarly || isPilotLate ? booking.paidAmount : getLateRefundAmount(booking);
 }
+
+/** A no-show counts as a cancellation at the trip's start, so it is free if the pilot started late. */
+export const getNoShowRefundAmount = (booking) =>
+  getRiderRefundAmount(booking, booking.tripStartedAt);
 
 /** Returns the part of the fare that has no refund. A 'surplus' refund returns a separate charge. */
 export const getUnrefundedAmount = (booking) =>

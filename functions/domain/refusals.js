@@ -36,6 +36,7 @@ export const REFUSAL_MESSAGES = Object.freeze({
   ride_unavailable: 'This ride is no longer available.',
   not_enough_seats: 'Not enough seats are left on this ride.',
   gender_mismatch: 'This ride is reserved for riders of another gender.',
+  too_many_holds: 'You have 3 unpaid bookings. Pay for or cancel one in Upcoming first.',
   hold_ended: 'Your seats are no longer held. Please book again.',
   checkout_limit: 'Too many payment attempts. Cancel this booking and book again.',
   payments_unavailable: 'The payment service is not responding. Please retry.',
@@ -47,6 +48,7 @@ export const REFUSAL_MESSAGES = Object.freeze({
   already_submitted: 'These documents are already submitted.',
   review_outdated: 'This application has changed or was already decided.',
   self_review: 'Another verifier must handle anything that involves you.',
+  report_limit: 'You have already reported this booking 5 times.',
   nothing_to_refund: 'Nothing is left to refund on this booking.',
   trip_in_progress: 'A trip is in progress. Try again after it ends.',
 
@@ -60,6 +62,8 @@ export const REFUSAL_MESSAGES = Object.freeze({
   already_rated: 'You have already rated this trip.',
 
   location_denied: 'Allow location access in your phone settings to start the trip.',
+  location_imprecise:
+    'Switch on Location, and allow precise location for Veldam, to share the trip.',
   camera_denied: 'Allow camera access in your phone settings, or choose from the gallery.',
   contacts_denied: 'Allow contacts access in your phone settings, or type the contact.',
   image_too_large: 'This photo is too large. Try another one.',

@@ -1,3 +1,4 @@
+import { coarsenEnds } from './coarsening.js';
 import { SEARCH } from './limits.js';
 
 // At least 4.1 km across the service area, so a 2 km radius spans at most two cells per axis.
@@ -35,25 +36,31 @@ function listAxes(endName, { lat, lng }) {
 
 const listTripAxes = ({ from, to }) => [...listAxes('from', from), ...listAxes('to', to)];
 
+function listSearchKeys({ from, to }) {
+  const toCells = listCellsInRadius(to);
+  return listCellsInRadius(from).flatMap((fromCell) =>
+    toCells.map((toCell) => `${fromCell}>${toCell}`),
+  );
+}
+
 /** Returns the fields that a ride document stores so that one query finds it. */
 export function buildSearchFields(ends) {
-  const toCells = listCellsInRadius(ends.to);
   return {
     ...Object.fromEntries(listTripAxes(ends).map(({ field, value }) => [field, value])),
-    searchKeys: listCellsInRadius(ends.from).flatMap((fromCell) =>
-      toCells.map((toCell) => `${fromCell}>${toCell}`),
-    ),
+    searchKeys: [...new Set([ends, coarsenEnds(ends)].flatMap(listSearchKeys))],
   };
 }
 
 /** Returns the `searchKeys` element and the field ranges that every matching ride satisfies. */
-export function buildSearchFilters({ from, to }) {
+export function buildSearchFilters({ from, to }, { isCoarse = false } = {}) {
+  // A coarsened end within the radius can belong to an exact end slightly outside it.
+  const scale = isCoarse ? 1 + SEARCH.coarseDistanceKm / SEARCH.radiusKm : 1;
   return {
     searchKey: `${getCellKey(from.lat, from.lng)}>${getCellKey(to.lat, to.lng)}`,
     ranges: listTripAxes({ from, to }).map(({ field, value, radius }) => ({
       field,
-      min: value - radius,
-      max: value + radius,
+      min: value - radius * scale,
+      max: value + radius * scale,
     })),
   };
 }

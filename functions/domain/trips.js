@@ -2,7 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import { toPosition } from './geo.js';
 import { MINUTE_MS, TRIP } from './limits.js';
 import { estimateDurationMs } from './routes.js';
-import { isRideUnstarted } from './statuses.js';
+import { isBookingPaidAndActive, isRideUnstarted } from './statuses.js';
 import { formatDateTime } from './time.js';
 
 export function getStartRefusal(ride, now) {
@@ -10,6 +10,22 @@ export function getStartRefusal(ride, now) {
     return 'ride_unavailable';
   return now < ride.departAt - TRIP.earliestStartMs ? 'start_too_early' : null;
 }
+
+/** True from the earliest start of a paid booking until a few hours after a started one ends. */
+export function canRaiseSos(booking, now) {
+  if (isBookingPaidAndActive(booking)) return now >= booking.departAt - TRIP.earliestStartMs;
+  const endedAt = booking.completedAt ?? booking.cancelledAt;
+  return Boolean(booking.tripStartedAt) && now < endedAt + TRIP.sosAfterTripMs;
+}
+
+/** Returns a booking in the shape of a pilot's `activeTrip`. */
+export const describeRiderTrip = ({ id, ride, rideId, plate, tripLink }) => ({
+  ...ride,
+  rideId,
+  bookingId: id,
+  plate,
+  tripLink,
+});
 
 export const isPingFresh = (ping, now) => Boolean(ping) && now - ping.at <= TRIP.stalePingAgeMs;
 
@@ -30,13 +46,13 @@ export const buildMapLink = ({ lat, lng }) =>
   `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
 
 /** `position` is the latest `{ lat, lng, at }`. Without one, the text gives the pickup point. */
-export function buildSosText({ name, trip: { vehicle, plate, from, tripUrl }, position, now }) {
+export function buildSosText({ name, trip: { vehicle, plate, from, tripLink }, position, now }) {
   return [
     `SOS from ${name} on a Veldam ride, ${formatDateTime(now)}.`,
     `Vehicle: ${vehicle.colour} ${vehicle.model}, ${plate}.`,
     position
       ? `Last position (${formatDateTime(position.at)}): ${buildMapLink(position)}`
       : `Position unknown. Pickup point: ${buildMapLink(from)}`,
-    `Follow the trip: ${tripUrl}`,
+    `Follow the trip: ${tripLink.url}`,
   ].join('\n');
 }

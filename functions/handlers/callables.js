@@ -25,15 +25,11 @@ import {
   reportIdSchema,
   submitVerificationSchema,
 } from '../domain/schemas/verification.js';
-import {
-  clearFlag,
-  reinstateMember,
-  requestDeletion,
-  suspendMember,
-} from '../services/accountStatus.js';
 import { bookRide } from '../services/bookings.js';
 import { cancelBooking, cancelRide, quoteCancellation } from '../services/cancellations.js';
 import { startCheckout, syncPayment } from '../services/checkout.js';
+import { requestDeletion } from '../services/deletion.js';
+import { clearFlag, reinstateMember, suspendMember } from '../services/moderation.js';
 import { getMember, listFollowed } from '../services/network.js';
 import { publishRide } from '../services/offers.js';
 import { rateBooking } from '../services/ratings.js';
@@ -52,7 +48,7 @@ import {
 import { decideReview, submitVerification } from '../services/verification.js';
 import { defineCallable } from './defineCallable.js';
 
-/** `access` is 'public', 'member' (the default: an active account) or 'verifier'. */
+/** `access` is 'public', 'account' (active), 'member' (the default: also has a profile) or 'verifier'. */
 export const CALLABLES = {
   requestCode: { access: 'public', schema: requestCodeSchema, service: requestCode },
   verifyCode: { access: 'public', schema: verifyCodeSchema, service: verifyCode },
@@ -80,7 +76,7 @@ export const CALLABLES = {
 
   submitVerification: { schema: submitVerificationSchema, service: submitVerification },
   reportBooking: { schema: reportBookingSchema, service: reportBooking },
-  requestDeletion: { schema: emptySchema, service: requestDeletion },
+  requestDeletion: { access: 'account', schema: emptySchema, service: requestDeletion },
 
   decideReview: { access: 'verifier', schema: decideReviewSchema, service: decideReview },
   listReports: { access: 'verifier', schema: emptySchema, service: listReports },

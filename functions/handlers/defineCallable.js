@@ -21,7 +21,7 @@ async function authorizeCaller(context, auth, access) {
   if (access === 'public') return null;
   if (!auth) throw new Refusal('signed_out');
   const user = await readActiveUser(context, auth.uid);
-  if (!isProfileComplete(user)) throw new Refusal('profile_incomplete');
+  if (access !== 'account' && !isProfileComplete(user)) throw new Refusal('profile_incomplete');
   if (access === 'verifier' && !isVerifier(user)) throw new Refusal('not_allowed');
   return user;
 }

@@ -20,10 +20,10 @@ const HEADERS = {
 const EXPIRED_BODY =
   '<h1>This link is not active</h1><p>A trip link works only during the trip.</p>';
 
-function renderPosition(ping) {
-  if (!ping) return '<p>No position has been received yet.</p>';
-  return `<p>Position last updated ${formatDateTime(ping.at)} IST.</p>
-<a href="${escapeHtml(buildMapLink(ping))}">Show the position on a map</a>`;
+function renderPosition(position) {
+  if (!position) return '<p>No position has been received yet.</p>';
+  return `<p>Position last updated ${formatDateTime(position.at)} IST.</p>
+<a href="${escapeHtml(buildMapLink(position))}">Show the position on a map</a>`;
 }
 
 const renderTrip = ({
@@ -32,11 +32,11 @@ const renderTrip = ({
   plate,
   from,
   to,
-  ping,
+  position,
 }) => `<h1>${escapeHtml(name)} is on a trip</h1>
 <p>${escapeHtml(`${from.label} to ${to.label}`)}</p>
 <p><b>${escapeHtml(`${vehicle.colour} ${vehicle.model}, ${plate}`)}</b></p>
-${renderPosition(ping)}`;
+${renderPosition(position)}`;
 
 const renderPage = (
   body,

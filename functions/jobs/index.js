@@ -1,6 +1,10 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../domain/backend.js';
-import { purgeDeletedUsers, resumeAccountCancellations } from './accounts.js';
+import {
+  applyPendingSuspensions,
+  purgeDeletedUsers,
+  resumeAccountCancellations,
+} from './accounts.js';
 import { pollPayments, retryRefunds, sweepHolds } from './payments.js';
 import {
   cancelOverdueRides,
@@ -16,11 +20,12 @@ const FREQUENT_JOBS = {
   cancelOverdueRides,
   closeTimedOutTrips,
   resumeStoppingSeries,
+  applyPendingSuspensions,
   resumeAccountCancellations,
   refreshStaleRides,
   sendFollowerAlerts,
 };
-// Scheduled separately, so that a slow payment processor delays no other job.
+// Scheduled separately, so that polling a slow processor delays no other job.
 const PAYMENT_JOBS = { pollPayments, retryRefunds };
 const HOURLY_JOBS = { topUpDueSeries, purgeDeletedUsers };
 

@@ -13,7 +13,7 @@ export function sweepHolds(context, now) {
 
 export function pollPayments(context, now) {
   const query = context.db.collection('payments').where('nextCheckAt', '<', new Date(now));
-  return processRecords(query, ({ id }) => pollPayment(context, id));
+  return processRecords(query, (payment) => pollPayment(context, payment, now));
 }
 
 export function retryRefunds(context, now) {

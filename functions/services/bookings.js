@@ -4,8 +4,8 @@ import { fitsGenderPreference } from '../domain/matching.js';
 import { projectMember, summarizeRide } from '../domain/projections.js';
 import { Refusal } from '../domain/refusals.js';
 import { getRideEnds } from '../domain/routes.js';
-import { isBookingActive, isRideUnstarted, isVerified } from '../domain/statuses.js';
-import { deriveId, readRecord } from './records.js';
+import { isBookingActive, isHoldExpired, isRideUnstarted, isVerified } from '../domain/statuses.js';
+import { deriveId, readRecord, readRecords } from './records.js';
 import { updateRide } from './rideTransaction.js';
 import { readActiveUser } from './users.js';
 
@@ -30,6 +30,18 @@ function assertBookable({ ride, bookings, now }, rider, seats) {
   if (!isRideUnstarted(ride) || ride.departAt <= now) throw new Refusal('ride_unavailable');
   if (!fitsGenderPreference(ride.genderPref, rider.gender)) throw new Refusal('gender_mismatch');
   if (ride.seatsLeft < seats) throw new Refusal('not_enough_seats');
+}
+
+/** Holds are free, so without a limit one rider could take every ride out of search. */
+async function assertHoldLimit({ db }, transaction, riderId, now) {
+  const query = db
+    .collection('bookings')
+    .where('riderId', '==', riderId)
+    .where('status', '==', 'pending_payment');
+  const holds = (await readRecords(query, transaction)).filter(
+    (booking) => !isHoldExpired(booking, now),
+  );
+  if (holds.length >= BOOKING.maxHoldsPerRider) throw new Refusal('too_many_holds');
 }
 
 function buildBooking({ id, ride, rider, seats, now }) {
@@ -79,6 +91,7 @@ export async function bookRide(context, { user, input }) {
       readRecord(context.db.doc(`users/${ride.pilotId}`), transaction),
     ]);
     if (pilot?.status !== 'active') throw new Refusal('ride_unavailable');
+    await assertHoldLimit(context, transaction, user.id, now);
     aggregate.addBooking(buildBooking({ id: bookingId, ride, rider, seats, now }));
   });
   return { bookingId };

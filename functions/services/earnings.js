@@ -15,11 +15,12 @@ export async function listEarnings({ db }, { startAt, endAt }) {
     const amount = getEarnedAmount(booking);
     if (amount === 0 && !isBookingPaidAndActive(booking)) continue;
     if (!rowByPilotId.has(pilotId)) {
-      const { name, phone } = (await readRecord(db.doc(`users/${pilotId}`))) ?? {};
+      const { name, phone, purgeAt } = (await readRecord(db.doc(`users/${pilotId}`))) ?? {};
       rowByPilotId.set(pilotId, {
         pilotId,
         name,
         phone,
+        purgeAt,
         amount: 0,
         bookingCount: 0,
         unfinishedCount: 0,

@@ -31,14 +31,19 @@ export async function processRefund(context, refundId) {
   const refund = await readRecord(refundReference);
   if (refund.state === 'completed') return;
 
-  const state = await fetchRefundState(context, refund);
-  if (state === 'due') logWarning(`refundId=${refundId} failed on attempt ${refund.attempt}`);
   const now = await clock.now();
-  const backoffMs = Math.min(Math.max(now - refund.createdAt, MINUTE_MS), MAX_BACKOFF_MS);
+  const nextCheckAt = now + Math.min(Math.max(now - refund.createdAt, MINUTE_MS), MAX_BACKOFF_MS);
+  // An unknown outcome is rescheduled too, so that it cannot starve newer refunds.
+  const state = await fetchRefundState(context, refund).catch((error) => {
+    logWarning(`refundId=${refundId} has an unknown outcome: ${error.message}`);
+    return null;
+  });
+  if (state === 'due') logWarning(`refundId=${refundId} failed on attempt ${refund.attempt}`);
 
   await db.runTransaction(async (transaction) => {
     const current = await readRecord(refundReference, transaction);
     if (current.state === 'completed' || current.attempt !== refund.attempt) return;
+    if (!state) return transaction.update(refundReference, encodeRecord({ nextCheckAt }));
     const bookingReference = db.doc(`bookings/${refund.bookingId}`);
     const booking = await readRecord(bookingReference, transaction);
 
@@ -54,7 +59,7 @@ export async function processRefund(context, refundId) {
       encodeRecord({
         state,
         attempt: state === 'due' ? refund.attempt + 1 : refund.attempt,
-        nextCheckAt: state === 'completed' ? null : now + backoffMs,
+        nextCheckAt: state === 'completed' ? null : nextCheckAt,
       }),
     );
   });

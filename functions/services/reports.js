@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { encodeRecord } from '../domain/datetimeFields.js';
 import { ACCOUNT } from '../domain/limits.js';
 import { hasDeletedParty } from '../domain/projections.js';
@@ -6,24 +5,36 @@ import { getUnrefundedAmount } from '../domain/refunds.js';
 import { Refusal } from '../domain/refusals.js';
 import { getOtherPartyId } from '../domain/statuses.js';
 import { readOwnBooking } from './bookings.js';
-import { deriveId, readRecord, readRecords } from './records.js';
+import { deriveId, iterateRecords, readRecord } from './records.js';
 import { updateRide } from './rideTransaction.js';
+
+const isParty = (report, user) => [report.reporterId, report.subjectId].includes(user.id);
 
 export async function reportBooking(context, { user, input: { bookingId, reason } }) {
   const booking = await readOwnBooking(context, user.id, bookingId);
   if (booking.paidAmount === 0 || hasDeletedParty(booking)) throw new Refusal('not_allowed');
   const reference = context.db.doc(`reports/${deriveId('report', bookingId, user.id)}`);
-  const report = {
-    bookingId,
-    rideId: booking.rideId,
-    reporterId: user.id,
-    subjectId: getOtherPartyId(booking, user.id),
-    // A later report on the same booking adds to the earlier text and reopens the case.
-    reasons: FieldValue.arrayUnion(reason),
-    state: 'open',
-    createdAt: await context.clock.now(),
-  };
-  await reference.set(encodeRecord(report), { merge: true });
+  const parties = { reporterId: user.id, subjectId: getOtherPartyId(booking, user.id) };
+  const now = await context.clock.now();
+
+  // A later report on the same booking adds to the earlier one and keeps its position in the queue.
+  await context.db.runTransaction(async (transaction) => {
+    const { reasons: earlierReasons = [], createdAt = now } =
+      (await readRecord(reference, transaction)) ?? {};
+    const reasons = [...new Set([...earlierReasons, reason])];
+    if (reasons.length > ACCOUNT.maxReportsPerBooking) throw new Refusal('report_limit');
+    transaction.set(
+      reference,
+      encodeRecord({
+        bookingId,
+        rideId: booking.rideId,
+        ...parties,
+        reasons,
+        state: 'open',
+        createdAt,
+      }),
+    );
+  });
 }
 
 async function describeReport(
@@ -52,20 +63,19 @@ async function describeReport(
 }
 
 export async function listReports(context, { user }) {
-  const query = context.db
-    .collection('reports')
-    .where('state', '==', 'open')
-    .orderBy('createdAt')
-    .limit(ACCOUNT.queuePageSize);
-  // A verifier never sees who reported them.
-  const reports = (await readRecords(query)).filter(({ subjectId }) => subjectId !== user.id);
+  const query = context.db.collection('reports').where('state', '==', 'open').orderBy('createdAt');
+  const reports = [];
+  for await (const report of iterateRecords(query, { pageSize: ACCOUNT.queuePageSize })) {
+    if (!isParty(report, user)) reports.push(report);
+    if (reports.length === ACCOUNT.queuePageSize) break;
+  }
   return { reports: await Promise.all(reports.map((report) => describeReport(context, report))) };
 }
 
 async function readReportAsVerifier({ db }, verifier, reportId) {
   const report = await readRecord(db.doc(`reports/${reportId}`));
   if (!report) throw new Refusal('not_found');
-  if ([report.reporterId, report.subjectId].includes(verifier.id)) throw new Refusal('self_review');
+  if (isParty(report, verifier)) throw new Refusal('self_review');
   return report;
 }
 

@@ -5,13 +5,14 @@ import { projectSearchResult } from '../domain/projections.js';
 import { Refusal } from '../domain/refusals.js';
 import { getDepartureRefusal } from '../domain/schedules.js';
 import { buildSearchFilters } from '../domain/searchIndex.js';
+import { isVerified } from '../domain/statuses.js';
 import { iterateRecords } from './records.js';
 
 // Slightly above maxResults, so that one page usually suffices after the in-memory filters.
 const PAGE_SIZE = 64;
 
-function buildSearchQuery(db, search, now) {
-  const { searchKey, ranges } = buildSearchFilters(search);
+function buildSearchQuery(db, search, user, now) {
+  const { searchKey, ranges } = buildSearchFilters(search, { isCoarse: !isVerified(user) });
   const windowMs = search.windowMinutes * MINUTE_MS;
   let query = db
     .collection('rides')
@@ -37,10 +38,9 @@ export async function searchRides({ db, clock }, { user, input: search }) {
   );
   if (departureRefusal) throw new Refusal(departureRefusal, { field: 'departAt' });
 
+  const query = buildSearchQuery(db, search, user, now);
   const rides = [];
-  for await (const ride of iterateRecords(buildSearchQuery(db, search, now), {
-    pageSize: PAGE_SIZE,
-  })) {
+  for await (const ride of iterateRecords(query, { pageSize: PAGE_SIZE })) {
     if (!matchesSearch(ride, search, user, now)) continue;
     if (rides.length === SEARCH.maxResults) return { rides, hasMore: true };
     rides.push(projectSearchResult(ride, search, user));

@@ -1,5 +1,5 @@
 import { encodeRecord } from '../domain/datetimeFields.js';
-import { BOOKING } from '../domain/limits.js';
+import { BOOKING, HOUR_MS } from '../domain/limits.js';
 import {
   buildConfirmationMessage,
   buildNewBookingMessage,
@@ -80,11 +80,12 @@ export async function settlePayment(context, paymentId) {
   });
 }
 
-/** Settles a payment whose webhook may have been lost, and schedules its next poll. */
-export async function pollPayment(context, paymentId) {
-  await settlePayment(context, paymentId);
-  const paymentReference = context.db.doc(`payments/${paymentId}`);
-  const [payment, now] = await Promise.all([readRecord(paymentReference), context.clock.now()]);
+/** Settles a payment whose webhook may have been lost. Reschedules first, so a failure also backs off. */
+export async function pollPayment(context, payment, now) {
   const nextCheckAt = payment.state === 'succeeded' ? null : getNextCheckTime(payment, now);
-  await paymentReference.update(encodeRecord({ nextCheckAt }));
+  const reference = context.db.doc(`payments/${payment.id}`);
+  // The last poll is repeated until the processor answers it.
+  await reference.update(encodeRecord({ nextCheckAt: nextCheckAt ?? now + HOUR_MS }));
+  await settlePayment(context, payment.id);
+  if (!nextCheckAt) await reference.update({ nextCheckAt });
 }

@@ -9,6 +9,8 @@ import { readRecord } from './records.js';
 const computeHash = (context, text) =>
   createHmac('sha256', context.getCodeHashKey()).update(text).digest('hex');
 
+const hashCode = (context, { phone, code }) => computeHash(context, `code:${phone}:${code}`);
+
 export const getCodeReference = (context, phone) =>
   context.db.doc(`signInCodes/${computeHash(context, `phone:${phone}`)}`);
 
@@ -42,7 +44,7 @@ async function storeCode(context, { phone, code, callerAddress }) {
     transaction.set(
       codeReference,
       encodeRecord({
-        codeHash: computeHash(context, `code:${phone}:${code}`),
+        codeHash: hashCode(context, { phone, code }),
         expiresAt: now + SIGN_IN.codeLifetimeMs,
         resendAt: now + SIGN_IN.resendIntervalMs,
         wrongCount: record?.wrongCount ?? 0,
@@ -70,7 +72,7 @@ export async function requestCode(context, { input: { phone }, callerAddress }) 
 async function consumeCode(context, { phone, code }) {
   const now = await context.clock.now();
   const reference = getCodeReference(context, phone);
-  const actualHash = computeHash(context, `code:${phone}:${code}`);
+  const actualHash = hashCode(context, { phone, code });
 
   return context.db.runTransaction(async (transaction) => {
     const record = await readRecord(reference, transaction);
@@ -119,13 +121,24 @@ export const buildNewUser = ({ id, phone, now }) => ({
   createdAt: now,
 });
 
-export async function verifyCode(context, { input }) {
-  throwIfRefused(await consumeCode(context, input));
-  const { uid } = await findOrCreateAuthUser(context, input.phone);
+async function issueToken(context, phone) {
+  const { uid } = await findOrCreateAuthUser(context, phone);
   const userReference = context.db.doc(`users/${uid}`);
   if (!(await readRecord(userReference))) {
-    const user = buildNewUser({ id: uid, phone: input.phone, now: await context.clock.now() });
-    await userReference.create(encodeRecord(user));
+    await userReference.create(
+      encodeRecord(buildNewUser({ id: uid, phone, now: await context.clock.now() })),
+    );
   }
-  return { token: await context.auth.createCustomToken(uid) };
+  return context.auth.createCustomToken(uid);
+}
+
+export async function verifyCode(context, { input }) {
+  throwIfRefused(await consumeCode(context, input));
+  try {
+    return { token: await issueToken(context, input.phone) };
+  } catch (error) {
+    // No token was issued, so the code is restored for a retry.
+    await getCodeReference(context, input.phone).update({ codeHash: hashCode(context, input) });
+    throw error;
+  }
 }

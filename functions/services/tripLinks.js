@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { summarizeRide } from '../domain/projections.js';
 import { isBookingOnTrip } from '../domain/statuses.js';
+import { canRaiseSos, describeRiderTrip } from '../domain/trips.js';
 import { readRecord, readRecords } from './records.js';
 
 // Hexadecimal, because SMS apps drop a trailing "-" or "_" from a link.
@@ -11,26 +12,47 @@ export function createTripLink(context) {
   return { token, url: `${context.getFunctionsUrl()}/tripPage?token=${token}` };
 }
 
-async function findTraveller({ db }, token) {
+/** Stored on the pilot's user document, so that Live trip and SOS need no other read. */
+export const createActiveTrip = (context, ride) => ({
+  ...summarizeRide(ride),
+  rideId: ride.id,
+  bookingId: null,
+  plate: ride.plate,
+  tripLink: createTripLink(context),
+});
+
+const readPing = (db, rideId) => readRecord(db.doc(`rides/${rideId}/pings/latest`));
+
+async function readSharedBooking({ db, clock }, booking) {
+  const trip = { ...describeRiderTrip(booking), name: booking.rider.name };
+  if (isBookingOnTrip(booking)) return { ...trip, position: await readPing(db, booking.rideId) };
+  if (!canRaiseSos(booking, await clock.now())) return null;
+
+  // A pilot must not be able to disable an SOS link by ending the booking.
+  const sosQuery = db
+    .collection('sosEvents')
+    .where('bookingId', '==', booking.id)
+    .orderBy('at', 'desc')
+    .limit(1);
+  const [sosEvent] = await readRecords(sosQuery);
+  return sosEvent ? { ...trip, position: sosEvent } : null;
+}
+
+/** Returns the trip that `token` shares, with its owner's `name` and latest `position`, or null. */
+export async function readSharedTrip(context, token) {
+  const { db } = context;
+  if (!TOKEN_PATTERN.test(token)) return null;
   const [booking] = await readRecords(
     db.collection('bookings').where('tripLink.token', '==', token),
   );
-  if (booking)
-    return isBookingOnTrip(booking) ? { name: booking.rider.name, rideId: booking.rideId } : null;
+  if (booking) return readSharedBooking(context, booking);
   const [pilot] = await readRecords(
     db.collection('users').where('activeTrip.tripLink.token', '==', token),
   );
-  return pilot ? { name: pilot.name, rideId: pilot.activeTrip.rideId } : null;
-}
-
-/** Returns the trip that `token` shares, or null unless its owner is on that trip now. */
-export async function readSharedTrip(context, token) {
-  const traveller = TOKEN_PATTERN.test(token) && (await findTraveller(context, token));
-  if (!traveller) return null;
-  const rideReference = context.db.doc(`rides/${traveller.rideId}`);
-  const [ride, ping] = await Promise.all([
-    readRecord(rideReference),
-    readRecord(rideReference.collection('pings').doc('latest')),
-  ]);
-  return { name: traveller.name, plate: ride.plate, ping, ...summarizeRide(ride) };
+  if (!pilot) return null;
+  return {
+    ...pilot.activeTrip,
+    name: pilot.name,
+    position: await readPing(db, pilot.activeTrip.rideId),
+  };
 }

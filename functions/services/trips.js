@@ -1,11 +1,11 @@
 import { MINUTE_MS, TRIP } from '../domain/limits.js';
-import { getLateRefundAmount } from '../domain/refunds.js';
+import { getNoShowRefundAmount } from '../domain/refunds.js';
 import { Refusal, throwIfRefused } from '../domain/refusals.js';
 import { getStartRefusal } from '../domain/trips.js';
 import { readOwnBooking } from './bookings.js';
 import { readRecord } from './records.js';
 import { updateBooking, updateOwnRide, updateRide } from './rideTransaction.js';
-import { createTripLink } from './tripLinks.js';
+import { createActiveTrip } from './tripLinks.js';
 import { readActiveUser } from './users.js';
 
 const MAX_CLOCK_SKEW_MS = 15 * MINUTE_MS;
@@ -19,7 +19,7 @@ export function startTrip(context, { user, input: { rideId } }) {
 
     aggregate.startTrip();
     transaction.update(context.db.doc(`users/${user.id}`), {
-      activeTrip: { rideId, tripLink: createTripLink(context) },
+      activeTrip: createActiveTrip(context, aggregate.ride),
     });
   });
 }
@@ -64,7 +64,7 @@ export const markNoShow = (context, request) =>
       if (aggregate.now <= booking.departAt) throw new Refusal('no_show_too_early');
       aggregate.cancelBooking(booking, {
         reason: 'no_show',
-        refundAmount: getLateRefundAmount(booking),
+        refundAmount: getNoShowRefundAmount(booking),
         actorId: booking.pilotId,
       });
     },

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { isBookingOnTrip } from '../../functions/domain/statuses.js';
 import { useGetContactsQuery } from '../store/api/account';
 import { useGetUpcomingBookingsQuery } from '../store/api/bookings';
+import { useForegroundCount } from './useForegroundCount';
 import { useServices } from './useServices';
 import { useProfile } from './useSession';
 
@@ -18,6 +19,8 @@ export function useActiveTrip() {
   const navigation = useNavigation();
   const { tripTracker } = useServices();
   const { rideId, bookingId } = useActiveTripIds();
+  // Android refuses to start tracking from the background, so each return tries again.
+  const foregroundCount = useForegroundCount();
   // Keeps the stored contacts current, so that SOS needs no network.
   useGetContactsQuery();
 
@@ -27,7 +30,7 @@ export function useActiveTrip() {
     tracking.catch((error) =>
       console.warn(`Tracking failed for rideId=${rideId}: ${error.message}`),
     );
-  }, [rideId, tripTracker]);
+  }, [rideId, tripTracker, foregroundCount]);
 
   useEffect(() => {
     if (rideId) navigation.navigate('PilotTrip');

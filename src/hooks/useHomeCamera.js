@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isInsideArea } from '../../functions/domain/area/index.js';
 import { searchChanged, selectSearch } from '../store/slices/search';
@@ -12,6 +13,7 @@ export function useHomeCamera() {
   const dispatch = useDispatch();
   const { from, to } = useSelector(selectSearch);
   const mapCenter = useSelector(selectMapCenter);
+  const isFocused = useIsFocused();
   const foregroundCount = useForegroundCount();
   const { locateUser, isLocating, problem } = useLocator();
   const moveCamera = ({ lat, lng }) => dispatch(mapCenterChanged({ lat, lng }));
@@ -25,18 +27,28 @@ export function useHomeCamera() {
       }),
     );
   });
-  // A system prompt itself backgrounds the app, so only the first attempt may show one.
-  const refreshPosition = useEffectEvent(async (canPrompt) => {
-    if (!isLocating) applyPosition(await locateUser({ canPrompt }));
+  // Runs once per return to the foreground, when Home is next visible.
+  const handledCount = useRef(null);
+  const refreshPosition = useEffectEvent(async () => {
+    if (!isFocused || isLocating || handledCount.current === foregroundCount) return;
+    // A system prompt itself backgrounds the app, so only the first attempt may show one.
+    const canPrompt = handledCount.current === null;
+    handledCount.current = foregroundCount;
+    applyPosition(await locateUser({ canPrompt }));
   });
   useEffect(() => {
-    refreshPosition(foregroundCount === 0);
-  }, [foregroundCount]);
+    refreshPosition();
+  }, [foregroundCount, isFocused]);
 
   const hasServedTrip = isInsideArea(from) && isInsideArea(to);
   const camera = useMemo(
     () => (hasServedTrip ? fitCamera([from, to]) : centerCamera(mapCenter, CITY_SPAN_DEGREES)),
     [hasServedTrip, from, to, mapCenter],
   );
-  return { camera, moveCamera, locationProblem: hasServedTrip ? null : problem };
+  return {
+    camera,
+    moveCamera,
+    isFromStale: isLocating && Boolean(from?.isCurrentLocation),
+    locationProblem: hasServedTrip ? null : problem,
+  };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { checkTrip } from '../../functions/domain/area/index.js';
 import { MINUTE_MS, SEARCH } from '../../functions/domain/limits.js';
+import { Refusal } from '../../functions/domain/refusals.js';
 import { useLazySearchRidesQuery } from '../store/api/rides';
 import { searchChanged, searchEndsRefused, selectSearch } from '../store/slices/search';
 import { useLastSearchSaver } from './useLastSearchSaver';
@@ -25,6 +26,9 @@ export function useRideSearch({ onPlaceError }) {
   const search = { ...storedSearch, departAt: isTimeUpcoming ? storedSearch.departAt : null };
 
   function changeSearch(changes) {
+    // Android's time dialog ignores the picker's minimum.
+    if (changes.departAt && changes.departAt < clock.now() - MINUTE_MS)
+      return setError(new Refusal('time_in_past').details);
     setError(null);
     dispatch(searchChanged(changes));
   }

@@ -8,25 +8,31 @@ import { useNow } from './useNow';
 import { useServices } from './useServices';
 import { useIsOnline } from './useSession';
 
-/** Returns the pilot's `ping`, and for SOS the `latestPosition`: the newer of it and this phone's own fix. */
-export function useTripPosition(rideId) {
+/** Polls this phone's `{ lat, lng, at }` while `isEnabled`, so that SOS has a position ready. */
+export function useOwnPosition(isEnabled) {
   const { location, clock } = useServices();
+  const [position, setPosition] = useState(null);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    async function refreshPosition() {
+      const { point } = await readPosition(location, { canPrompt: false });
+      if (isValidPoint(point)) setPosition({ ...point, at: clock.now() });
+    }
+    refreshPosition();
+    const timer = setInterval(refreshPosition, TRIP.stalePingAgeMs);
+    return () => clearInterval(timer);
+  }, [isEnabled, location, clock]);
+
+  return position;
+}
+
+/** Returns the pilot's `ping`, and for SOS the `latestPosition`: the newer of it and this phone's own. */
+export function useTripPosition(rideId) {
   const { data: ping } = useGetPingQuery(rideId);
   const now = useNow(TRIP.pingIntervalMs);
   const isFresh = useIsOnline() && isPingFresh(ping, now);
-  const [ownPosition, setOwnPosition] = useState(null);
-
-  useEffect(() => {
-    if (isFresh) return;
-    async function refreshOwnPosition() {
-      const { point } = await readPosition(location, { canPrompt: false });
-      if (isValidPoint(point)) setOwnPosition({ ...point, at: clock.now() });
-    }
-    refreshOwnPosition();
-    const timer = setInterval(refreshOwnPosition, TRIP.stalePingAgeMs);
-    return () => clearInterval(timer);
-  }, [isFresh, location, clock]);
-
+  const ownPosition = useOwnPosition(!isFresh);
   const isOwnNewer = !isFresh && ownPosition?.at > (ping?.at ?? 0);
   return { ping, isFresh, latestPosition: isOwnNewer ? ownPosition : ping };
 }

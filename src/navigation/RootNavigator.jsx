@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { LoadingPage } from '../components/layout/LoadingPage';
 import { useServices } from '../hooks/useServices';
 import { useGetProfileQuery } from '../store/api/account';
 import { selectIsSessionRestored } from '../store/slices/device';
@@ -16,10 +17,14 @@ const LINK_CONFIG = { initialRouteName: 'Tabs', screens: { Payment: 'payment/:bo
 
 function SessionNavigator({ userId }) {
   const { linkPrefixes, splashScreen } = useServices();
-  const { data: profile } = useGetProfileQuery(undefined, { skip: !userId });
+  const { data: profile, isLoading } = useGetProfileQuery(undefined, { skip: !userId });
+  const palette = usePalette();
+
+  // The container resolves a launch link once, so the member routes must exist when it mounts.
+  if (isLoading) return <LoadingPage />;
   return (
     <NavigationContainer
-      theme={buildNavigationTheme(usePalette())}
+      theme={buildNavigationTheme(palette)}
       linking={{ enabled: linkPrefixes.length > 0, prefixes: linkPrefixes, config: LINK_CONFIG }}
       onReady={() => splashScreen.hide()}
     >

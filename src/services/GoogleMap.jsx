@@ -40,7 +40,7 @@ const AreaOverlay = memo(function AreaOverlay({ area, palette }) {
 });
 
 /**
- * The map seam. The view moves whenever `camera` is a new object.
+ * The map seam. The view moves whenever `camera` is a new object; without spans, it keeps its zoom.
  * `pins` are `{ id, lat, lng, title, color }`; `route` is a list of points. `verticalInset` is the
  * height, at the top and at the bottom, that other views cover.
  */
@@ -58,10 +58,17 @@ export function GoogleMap({
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => buildGoogleMapStyle(palette), [palette]);
+  const reportPress = ({ nativeEvent }) => onPress?.(toPoint(nativeEvent.coordinate));
   const reportCenter = (region) => isReady && onCenterChange?.(toPoint(region));
 
   useEffect(() => {
-    if (isReady) mapRef.current.animateToRegion(toRegion(camera), CAMERA_ANIMATION_MS);
+    if (!isReady) return;
+    if (camera.latSpan) mapRef.current.animateToRegion(toRegion(camera), CAMERA_ANIMATION_MS);
+    else
+      mapRef.current.animateCamera(
+        { center: toCoordinate(camera) },
+        { duration: CAMERA_ANIMATION_MS },
+      );
   }, [camera, isReady]);
 
   return (
@@ -84,7 +91,8 @@ export function GoogleMap({
       onMapReady={() => setIsReady(true)}
       onRegionChange={reportCenter}
       onRegionChangeComplete={reportCenter}
-      onPress={({ nativeEvent }) => onPress?.(toPoint(nativeEvent.coordinate))}
+      onPress={reportPress}
+      onPoiClick={reportPress}
     >
       <AreaOverlay area={area} palette={palette} />
       {route && (

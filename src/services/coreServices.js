@@ -19,10 +19,10 @@ import { createTripTracker } from './tripTracker';
 /** The services that do not depend on a phone-only native module. */
 export function createCoreServices(firebase, locationUpdates) {
   const { db, functions } = firebase;
-  const clock = createClock();
+  const storage = AsyncStorage;
+  const clock = createClock(storage);
   const auth = createAuthService(firebase.auth);
   const trips = createTripRepository(db);
-  const storage = AsyncStorage;
   reconnectWhenOnline(db, network);
 
   return {

@@ -13,6 +13,11 @@ export const location = {
       : await Location.getForegroundPermissionsAsync();
     return granted;
   },
+  async isPrecise() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+    return !isApproximate && Location.hasServicesEnabledAsync();
+  },
   async getFix({ canPrompt }) {
     const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: canPrompt };
     return toFix(await Location.getCurrentPositionAsync(options));

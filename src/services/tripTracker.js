@@ -25,9 +25,9 @@ export function createTripTracker({ locationUpdates, auth, trips, storage, clock
   }
 
   async function handleFix(fix) {
+    if (!isValidPoint(fix) || fix.accuracyM > TRIP.maxPingInaccuracyM) return;
     // Offline, a write stays pending; further pings would queue up and replay on reconnection.
-    if (!isValidPoint(fix) || isPingInFlight || performance.now() - lastPingTime < MIN_PING_GAP_MS)
-      return;
+    if (isPingInFlight || performance.now() - lastPingTime < MIN_PING_GAP_MS) return;
     lastPingTime = performance.now();
     isPingInFlight = true;
     try {
@@ -46,7 +46,7 @@ export function createTripTracker({ locationUpdates, auth, trips, storage, clock
   return {
     async startTracking(rideId) {
       await storage.setItem(RIDE_ID_KEY, rideId);
-      await locationUpdates.start(rideId);
+      await locationUpdates.start();
     },
     stopTracking,
   };

@@ -7,10 +7,11 @@ import { deviceSlice } from './slices/device';
 import { offlineCacheSlice } from './slices/offlineCache';
 import { searchSlice } from './slices/search';
 import { sessionSlice, userChanged } from './slices/session';
+import { sosSlice } from './slices/sos';
 
 const PERSISTED_SLICES = [sessionSlice, searchSlice, offlineCacheSlice];
 
-const reduceSlices = combineSlices(baseApi, deviceSlice, ...PERSISTED_SLICES);
+const reduceSlices = combineSlices(baseApi, deviceSlice, sosSlice, ...PERSISTED_SLICES);
 
 function reduceRoot(state, action) {
   // `api` is cleared by its own action, which also closes its listeners.

@@ -13,12 +13,7 @@ export function buildPaperTheme(palette) {
       surface: palette.card,
       surfaceVariant: palette.divider,
       onSurface: palette.text,
-      onSurfaceVariant: palette.hint,
-      outline: palette.outline,
-      error: palette.danger,
       backdrop: palette.backdrop,
-      inverseSurface: palette.text,
-      inverseOnSurface: palette.page,
     },
   };
 }

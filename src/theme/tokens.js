@@ -26,5 +26,5 @@ export const TYPOGRAPHY = Object.freeze({
   caption: { fontSize: 12 },
   badge: { fontSize: 12, fontWeight: '700' },
   label: { fontSize: 12, fontWeight: '700', letterSpacing: 1, textTransform: 'uppercase' },
-  tab: { fontSize: 10, fontWeight: '700' },
+  tab: { fontSize: 10, fontWeight: '500', letterSpacing: -0.2 },
 });

@@ -104,7 +104,9 @@ test('a 12-megapixel photo is stored at 1800 px and under 700 KB', async ({ app 
     1800,
   );
   await submitDocuments(app, 'identity', ['ID back', 'Selfie']);
-  const sizes = (await backend.listRecords('verificationImages')).map(({ bytes }) => bytes.length);
+  const sizes = (await backend.listRecords('verificationImages')).map(({ base64 }) =>
+    Buffer.byteLength(base64, 'base64'),
+  );
   expect(Math.max(...sizes)).toBeLessThanOrEqual(700_000);
 });
 

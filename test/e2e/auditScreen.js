@@ -22,7 +22,9 @@ function findLayoutDefects() {
       !element.closest('[aria-hidden=true], [data-testid=city-shortcuts]'),
   );
   const clipped = texts.filter(
-    (element) => element.getBoundingClientRect().right > window.innerWidth + 1,
+    (element) =>
+      element.getBoundingClientRect().right > window.innerWidth + 1 ||
+      (element.closest('[role=tab]') && element.scrollWidth > element.clientWidth),
   );
   const describe = (element) => element.ariaLabel ?? element.textContent;
   return [

@@ -131,3 +131,12 @@ test('trip links expire with the trip', async ({ request }) => {
   await backend.callAs(pilot, 'cancelRide', { rideId: booking.rideId });
   expect(await fetchStatuses()).toEqual([404, 404]);
 });
+
+test('SOS continues when the pilot ends the trip during the call', async ({ app }) => {
+  await app.pressButton('Picked up');
+  await app.expectText('On your way');
+  await app.pressButton('SOS');
+  await backend.callAs(pilot, 'endTrip', { rideId: booking.rideId });
+  await app.expectText('Rate trip');
+  await expectDialerThenComposer(app);
+});

@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../functions/domain/limits.js';
-import {
-  countOutcomes,
-  expectRefusal,
-  setUpBackend,
-  setUpRide,
-} from '../support/functionsSuite.js';
+import { expectRefusal, setUpBackend, setUpRide } from '../support/functionsSuite.js';
+import { countOutcomes } from '../support/outcomes.js';
 
 const backend = setUpBackend();
 const fixture = setUpRide(backend);
@@ -77,4 +73,10 @@ test('10 riders racing for 3 seats get 3 holds and 7 refusals', async () => {
   const riders = await Promise.all(Array.from({ length: 10 }, () => backend.createRider()));
   const attempts = riders.map((rider) => backend.holdSeats(rider, fixture.ride));
   expect(await countOutcomes(attempts)).toEqual({ ok: 3, not_enough_seats: 7 });
+});
+
+test('a rider can hold seats on at most 3 rides', async () => {
+  for (let count = 0; count < 3; count += 1)
+    await backend.holdSeats(fixture.rider, await backend.publishRide(await backend.createPilot()));
+  await expectRefusal(holdSeats(), 'too_many_holds');
 });

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/limits.js';
 import { expectRefusal, setUpBackend, setUpRide } from '../support/functionsSuite.js';
 
@@ -118,19 +117,15 @@ test('the sweep continues past a corrupt record', async () => {
 test('the earnings script counts a kept 50%', async () => {
   backend.clock.setTime(booking.departAt - MINUTE_MS);
   await cancelBooking();
-  const args = [
-    '--project',
-    backend.auth.app.options.projectId,
-    '--from',
-    '2027-03-01',
-    '--to',
-    '2027-03-01',
-  ];
-  const csv = execFileSync('node', ['scripts/listEarnings.js', ...args], {
-    encoding: 'utf8',
-    env: process.env,
-  });
+  const csv = backend.runScript('listEarnings', ['--from', '2027-03-01', '--to', '2027-03-01']);
   expect(csv.split('\n')[1]).toBe(
-    `${fixture.pilot.id},Test Pilot,'${fixture.pilot.phone},60.00,1,0`,
+    `${fixture.pilot.id},Test Pilot,'${fixture.pilot.phone},60.00,1,0,`,
   );
+});
+
+test('a refund with an unknown outcome backs off', async () => {
+  const refundSpy = jest.spyOn(backend.payments, 'refund').mockRejectedValue(new Error('Timeout'));
+  await cancelBooking();
+  await backend.runJobs();
+  expect(refundSpy).toHaveBeenCalledTimes(1);
 });

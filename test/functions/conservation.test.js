@@ -137,6 +137,20 @@ async function drainJobs() {
   }
 }
 
+async function expectNoExcessRefund() {
+  const refunds = (await backend.listRecords('fakeRefunds')).filter(
+    ({ status }) => status !== 'failed',
+  );
+  for (const charge of await backend.listRecords('fakeCharges')) {
+    const amounts = refunds
+      .filter(({ paymentId }) => paymentId === charge.id)
+      .map(({ amount }) => amount);
+    expect(sumValues(amounts)).toBeLessThanOrEqual(
+      charge.status === 'succeeded' ? charge.amount : 0,
+    );
+  }
+}
+
 async function readTotals() {
   const charges = (await backend.listRecords('fakeCharges')).filter(
     ({ status }) => status === 'succeeded',
@@ -159,6 +173,7 @@ test('seats and money are conserved under random actions, faults and crashes', a
         await expectSeatsConserved(state);
       }
       await drainJobs();
+      await expectNoExcessRefund();
       const totals = await readTotals();
       expect(totals.earned + totals.refunded).toBe(totals.charged);
       allTotals.push(totals);

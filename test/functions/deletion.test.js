@@ -114,3 +114,15 @@ test('deletion is refused mid-trip for pilot and rider', async () => {
   for (const user of [member, other])
     await expectRefusal(requestDeletion(user), 'trip_in_progress');
 });
+
+test('a user with no profile can request deletion', async () => {
+  await backend.db.doc(`users/${member.id}`).update({ name: null });
+  await requestDeletion(member);
+  expect((await backend.readUser(member)).status).toBe('deletion_requested');
+});
+
+test('the script requests deletion for a suspended member', async () => {
+  await backend.db.doc(`users/${member.id}`).update({ status: 'suspended' });
+  backend.runScript('requestDeletion', ['--phone', member.phone]);
+  expect((await backend.readUser(member)).status).toBe('deletion_requested');
+});

@@ -1,10 +1,6 @@
 import { DAY_MS } from '../../functions/domain/limits.js';
-import {
-  countOutcomes,
-  expectRefusal,
-  setUpBackend,
-  setUpRide,
-} from '../support/functionsSuite.js';
+import { expectRefusal, setUpBackend, setUpRide } from '../support/functionsSuite.js';
+import { countOutcomes } from '../support/outcomes.js';
 
 const backend = setUpBackend();
 const fixture = setUpRide(backend);

@@ -146,3 +146,18 @@ test('finds exactly what brute force finds', async () => {
   await fc.assert(property, { numRuns: 60 });
   expect(matchCount).toBeGreaterThan(200);
 });
+
+test('the edge of the radius does not tell an unverified member where in a grid cell a ride starts', async () => {
+  const gridPoint = { ...TRIP.from, lat: 17.44, lng: 78.45 };
+  await storeRides(
+    [-0.25, 0.25].map((offsetKm) => ({
+      ...TRIP,
+      from: moveNorth(gridPoint, offsetKm),
+      departAt: SEARCH_TIME,
+    })),
+  );
+  const rider = await backend.createRider({ verification: 'none' });
+  const countResults = async (distanceKm) =>
+    (await backend.searchRides(rider, { from: moveNorth(gridPoint, distanceKm) })).length;
+  expect([await countResults(1.99), await countResults(2.01)]).toEqual([2, 0]);
+});

@@ -42,9 +42,12 @@ test('the job keeps the series 14 days ahead', async () => {
 });
 
 test('a cancelled day never comes back', async () => {
-  await backend.callAs(pilot, 'cancelRide', { rideId: firstRide.id });
-  await runJobsAfter(HOUR_MS);
-  expect(await listOpenDates()).toEqual(['03-05', '03-09', '03-12']);
+  const { id } = (await backend.listRecords('rides')).find(
+    ({ departAt }) => formatIsoDate(departAt) === '2027-03-09',
+  );
+  await backend.callAs(pilot, 'cancelRide', { rideId: id });
+  await runJobsAfter(2 * DAY_MS);
+  expect(await listOpenDates()).toEqual(['03-05', '03-12', '03-16']);
 });
 
 test('a stopped series has no rides and releases its vehicle', async () => {

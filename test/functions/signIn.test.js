@@ -1,5 +1,6 @@
 import { MINUTE_MS, SIGN_IN } from '../../functions/domain/limits.js';
-import { countOutcomes, expectRefusal, setUpBackend } from '../support/functionsSuite.js';
+import { expectRefusal, setUpBackend } from '../support/functionsSuite.js';
+import { countOutcomes } from '../support/outcomes.js';
 
 const backend = setUpBackend();
 const PHONE = '+919876543210';
@@ -104,4 +105,13 @@ test('a failed SMS can be retried at once', async () => {
   await expectRefusal(requestCode(), 'sms_failed');
   await backend.callAs(null, 'requestCode', { phone: PHONE });
   expect(await backend.listMessages(PHONE)).toHaveLength(1);
+});
+
+test('a code can be retried if no token was issued', async () => {
+  const code = await requestCode();
+  jest
+    .spyOn(backend.auth, 'createCustomToken')
+    .mockRejectedValueOnce(new Error('Auth unavailable'));
+  await expect(verifyCode(code)).rejects.toThrow('Auth unavailable');
+  await expect(verifyCode(code)).resolves.toHaveProperty('token');
 });

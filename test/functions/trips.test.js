@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/limits.js';
+import { readSharedTrip } from '../../functions/services/tripLinks.js';
 import { expectRefusal, setUpBackend, setUpRide } from '../support/functionsSuite.js';
 
 const backend = setUpBackend();
@@ -41,6 +42,13 @@ test('only paid riders are granted access to the ride', async () => {
 test('nobody is picked up before the trip starts', () =>
   expectRefusal(callOnBooking(fixture.pilot, 'markPickedUp'), 'trip_not_started'));
 
+test('a no-show is refunded in full if the pilot started 15 minutes late', async () => {
+  backend.clock.setTime(booking.departAt + 15 * MINUTE_MS);
+  await backend.startTrip(fixture.ride);
+  await callOnBooking(fixture.pilot, 'markNoShow');
+  expect(await backend.listRefundedAmounts()).toEqual([4000]);
+});
+
 describe('during the trip', () => {
   beforeEach(() => backend.startTrip(fixture.ride));
 
@@ -79,6 +87,36 @@ describe('during the trip', () => {
 
   test('a rider cannot end the trip', () =>
     expectRefusal(callOnRide(fixture.rider, 'endTrip'), 'not_found'));
+
+  test.each([
+    [2 * HOUR_MS, 17.5],
+    [3 * HOUR_MS, undefined],
+  ])(
+    '%s ms after the pilot ends a booking that has an SOS, its link shows lat=%s',
+    async (elapsedMs, expected) => {
+      await backend.db
+        .doc('sosEvents/event')
+        .set({ bookingId: booking.id, lat: 17.5, lng: 78.5, at: new Date(0) });
+      await callOnRide(fixture.pilot, 'cancelRide');
+      backend.clock.advanceTime(elapsedMs);
+      expect((await readSharedTrip(backend.context, booking.tripLink.token))?.position.lat).toBe(
+        expected,
+      );
+    },
+  );
+
+  test.each(['rider', 'pilot'])(
+    'suspending the %s waits until the rider is dropped',
+    async (role) => {
+      await callOnBooking(fixture.rider, 'markPickedUp');
+      await backend.callAs(await backend.createVerifier(), 'suspendMember', {
+        userId: fixture[role].id,
+      });
+      await callOnBooking(fixture[role], 'completeBooking');
+      await backend.runJobs();
+      expect((await backend.readUser(fixture[role])).status).toBe('suspended');
+    },
+  );
 
   test('ending the trip deletes its ping', async () => {
     await storePing(backend.clock.now());

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { expectRefusal, setUpBackend, START_TIME } from '../support/functionsSuite.js';
 
 const backend = setUpBackend();
@@ -107,12 +106,6 @@ test.each([
 );
 
 test('the script grants the verifier role', async () => {
-  const args = [
-    '--project',
-    backend.auth.app.options.projectId,
-    '--phone',
-    applicant.phone.slice(3),
-  ];
-  execFileSync('node', ['scripts/grantVerifier.js', ...args], { env: process.env });
+  backend.runScript('grantVerifier', ['--phone', applicant.phone.slice(3)]);
   expect((await backend.readUser(applicant)).roles).toContain('verifier');
 });

@@ -1,7 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import {
   ACTIVE_USER,
-  createBytes,
   DOCUMENT_ID,
   isAllowed,
   setUpRules,
@@ -51,8 +50,8 @@ const COLLECTIONS = [
   {
     name: 'verificationImages',
     ownerField: 'userId',
-    data: { bytes: createBytes(10) },
-    update: { bytes: createBytes(5) },
+    data: { base64: 'AAAA' },
+    update: { base64: 'BBBB' },
     allowed: CREATE_ONLY,
   },
   {

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import firebase from 'firebase/compat/app';
 import { setLogLevel } from 'firebase/firestore';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/emulators.js';
 
@@ -23,9 +22,6 @@ export const UNVERIFIED_VEHICLE = {
   review: null,
   lockedBy: [],
 };
-
-export const createBytes = (length) =>
-  firebase.firestore.Blob.fromUint8Array(new Uint8Array(length));
 
 const USERS = {
   'users/owner': ACTIVE_USER,

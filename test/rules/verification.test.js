@@ -1,10 +1,4 @@
-import {
-  createBytes,
-  DOCUMENT_ID,
-  isAllowed,
-  setUpRules,
-  UNVERIFIED_VEHICLE,
-} from './rulesSuite.js';
+import { DOCUMENT_ID, isAllowed, setUpRules, UNVERIFIED_VEHICLE } from './rulesSuite.js';
 
 const { getClient, seedDocuments } = setUpRules();
 const getReference = (collection) => getClient('owner').doc(`${collection}/${DOCUMENT_ID}`);
@@ -56,22 +50,24 @@ describe('vehicles', () => {
 
 describe('documents', () => {
   const DOCUMENT = { userId: 'owner', kind: 'selfie', fileKey: DOCUMENT_ID };
-  const canSaveImage = (bytes) =>
-    isAllowed(getReference('verificationImages').set({ userId: 'owner', bytes }));
+  const canSaveImage = (byteCount) =>
+    isAllowed(
+      getReference('verificationImages').set({
+        userId: 'owner',
+        base64: Buffer.alloc(byteCount).toString('base64'),
+      }),
+    );
 
   test.each([
     [700_000, true],
-    [700_001, false],
+    [700_003, false],
     [0, false],
   ])('an image of %s bytes is allowed=%s', async (length, expected) =>
-    expect(await canSaveImage(createBytes(length))).toBe(expected),
+    expect(await canSaveImage(length)).toBe(expected),
   );
 
   test('an identical upload can be repeated', async () => {
-    expect([await canSaveImage(createBytes(9)), await canSaveImage(createBytes(9))]).toEqual([
-      true,
-      true,
-    ]);
+    expect([await canSaveImage(9), await canSaveImage(9)]).toEqual([true, true]);
   });
 
   test.each([

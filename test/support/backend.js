@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { EMULATOR_ENVIRONMENT } from '../../dev/emulators.js';
@@ -46,6 +47,15 @@ export class TestBackend {
   callAs(user, name, input, headers = {}) {
     const rawRequest = { headers, socket: { remoteAddress: '127.0.0.1' } };
     return this.callables[name].run({ auth: user && { uid: user.id }, data: input, rawRequest });
+  }
+
+  /** Runs an operator's script against this project and returns its output. */
+  runScript(name, args) {
+    const projectArgs = ['--project', this.auth.app.options.projectId];
+    return execFileSync('node', [`scripts/${name}.js`, ...projectArgs, ...args], {
+      encoding: 'utf8',
+      env: process.env,
+    });
   }
 
   readRecord = (path) => readRecord(this.db.doc(path));
@@ -108,7 +118,7 @@ export class TestBackend {
       const id = randomUUID();
       await this.db
         .doc(`verificationImages/${id}`)
-        .set({ userId, bytes: readFileSync('dev/seed/portraits/male-2.jpg') });
+        .set({ userId, base64: readFileSync('dev/seed/portraits/male-2.jpg', 'base64') });
       await this.db.doc(`verificationDocs/${id}`).set({ userId, kind, fileKey: id });
       return id;
     };

@@ -31,13 +31,3 @@ export function setUpRide(backend) {
 
 export const expectRefusal = (promise, reason, details = {}) =>
   expect(promise).rejects.toMatchObject({ details: { reason, ...details } });
-
-/** Awaits concurrent calls and counts them by refusal reason, or as `ok`. */
-export async function countOutcomes(promises) {
-  const counts = {};
-  for (const { status, reason: error } of await Promise.allSettled(promises)) {
-    const outcome = status === 'fulfilled' ? 'ok' : (error.details?.reason ?? error.message);
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
-}

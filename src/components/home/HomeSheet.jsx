@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { createThemedStyles, PANEL_GLOW, RADIUS, SIZE, SPACE } from '../../theme';
 
 export const COLLAPSED_SHEET_HEIGHT = 250;
@@ -15,6 +16,7 @@ function SheetHandle() {
 
 export function HomeSheet({ isExpanded, onExpandedChange, children }) {
   const styles = useStyles();
+  useAndroidBack(isExpanded, () => onExpandedChange(false));
   return (
     <BottomSheet
       index={isExpanded ? 1 : 0}

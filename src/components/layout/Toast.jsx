@@ -1,34 +1,47 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectToast, toastChanged } from '../../store/slices/device';
-import { RADIUS } from '../../theme';
+import { createThemedStyles, RADIUS, SPACE } from '../../theme';
+import { Text, useAnnouncement } from '../ui';
 
-const TOAST_DURATION_MS = 3500;
+const TOAST_DURATION_MS = 4000;
 
 // Below the title row, so that it never covers Back or SOS.
-const TOP_OFFSET = 60;
+const TOP_OFFSET = 72;
 
 export function Toast() {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const message = useSelector(selectToast);
   const { top } = useSafeAreaInsets();
+
+  useAnnouncement(message);
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => dispatch(toastChanged(null)), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, dispatch]);
+
   if (!message) return null;
   return (
-    <Snackbar
-      key={message}
-      visible
-      duration={TOAST_DURATION_MS}
-      onDismiss={() => dispatch(toastChanged(null))}
-      wrapperStyle={{ top: top + TOP_OFFSET }}
-      style={styles.capsule}
-    >
-      {message}
-    </Snackbar>
+    <View style={[styles.toast, { top: top + TOP_OFFSET }]}>
+      <Text variant="smallStrong" tone="page">
+        {message}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  capsule: { borderRadius: RADIUS.dialog },
-});
+const useStyles = createThemedStyles((palette) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: palette.text,
+    pointerEvents: 'none',
+  },
+}));

@@ -50,5 +50,6 @@ export const listEndPins = (ends) =>
 
 const useStyles = createThemedStyles((palette) => ({
   frame: { overflow: 'hidden', backgroundColor: palette.mapGround },
-  fill: { flex: 1 },
+  // Google Maps on Android throws if the camera moves while the map has no height.
+  fill: { flex: 1, minHeight: 24 },
 }));

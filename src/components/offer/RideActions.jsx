@@ -7,14 +7,14 @@ import { ConfirmedAction } from '../form/ConfirmedAction';
 import { SubmitButton } from '../form/SubmitButton';
 import { Row } from '../ui';
 
-export function CancelRideButton({ ride }) {
+export function CancelRideButton({ rideId, isRepeating }) {
   return (
     <ConfirmedAction
-      label={ride.seriesId ? 'Cancel this day' : 'Cancel ride'}
+      label={isRepeating ? 'Cancel this day' : 'Cancel ride'}
       message="Everyone who booked is told and refunded in full. This cannot be undone."
       confirmLabel="Yes, cancel"
       mutation={useCancelRideMutation()}
-      input={{ rideId: ride.id }}
+      input={{ rideId }}
     />
   );
 }
@@ -34,7 +34,7 @@ export function RideActions({ ride }) {
         onPress={() => startTrip({ rideId: ride.id })}
       />
       <Row wraps>
-        <CancelRideButton ride={ride} />
+        <CancelRideButton rideId={ride.id} isRepeating={Boolean(ride.seriesId)} />
         {ride.seriesId && (
           <ConfirmedAction
             label="Stop repeating"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { labelField } from '../../../functions/domain/schemas/fields.js';
 import { useLocator } from '../../hooks/useLocator';
 import { SPACE } from '../../theme';
@@ -21,14 +21,15 @@ export function PinPicker({ title, initialCamera, initialLabel, labelHint, onCon
   const { locateUser, isLocating, problem } = useLocator();
   const parsedLabel = label === null ? null : labelField.safeParse(label);
 
-  function movePin({ lat, lng }, spanDegrees = STREET_SPAN_DEGREES) {
+  function movePin({ lat, lng }, spanDegrees) {
     setPoint({ lat, lng });
     setCamera(centerCamera({ lat, lng }, spanDegrees));
   }
 
   async function moveToUser() {
+    Keyboard.dismiss();
     const userPoint = await locateUser();
-    if (userPoint) movePin(userPoint);
+    if (userPoint) movePin(userPoint, STREET_SPAN_DEGREES);
   }
 
   function confirmPin() {

@@ -21,7 +21,7 @@ export function SuspensionButton({ user }) {
   return (
     <ConfirmedAction
       label="Suspend"
-      message={`${user.name} is locked out. Their upcoming rides and bookings are cancelled and refunded.`}
+      message={`${user.name} is locked out, as soon as no rider is on board. Their upcoming rides and bookings are cancelled and refunded.`}
       confirmLabel="Yes, suspend"
       mutation={suspendMember}
       input={input}

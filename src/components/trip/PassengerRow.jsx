@@ -1,3 +1,5 @@
+import { formatRupees } from '../../../functions/domain/fares.js';
+import { getNoShowRefundAmount } from '../../../functions/domain/refunds.js';
 import { isBookingPaidAndActive } from '../../../functions/domain/statuses.js';
 import { useMarkNoShowMutation } from '../../store/api/trips';
 import { BookingStatusBadge } from '../booking/BookingStatusBadge';
@@ -21,7 +23,7 @@ export function PassengerRow({ booking }) {
           {booking.status === 'confirmed' && (
             <ConfirmedAction
               label="Did not come"
-              message={`The booking of ${booking.rider.name} is cancelled with a 50% refund.`}
+              message={`The booking of ${booking.rider.name} is cancelled and they get back ${formatRupees(getNoShowRefundAmount(booking))}.`}
               confirmLabel="Yes, mark no-show"
               mutation={markNoShow}
               input={{ bookingId: booking.id }}

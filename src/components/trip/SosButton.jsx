@@ -1,39 +1,31 @@
-import { useState } from 'react';
-import { TRIP } from '../../../functions/domain/limits.js';
-import { useSos } from '../../hooks/useSos';
-import { Button, ConfirmDialog, ErrorNotice, Text } from '../ui';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { MINUTE_MS } from '../../../functions/domain/limits.js';
+import { canRaiseSos, describeRiderTrip } from '../../../functions/domain/trips.js';
+import { useNow } from '../../hooks/useNow';
+import { useOwnPosition } from '../../hooks/useTripPosition';
+import { sosOpened, sosPositionChanged } from '../../store/slices/sos';
+import { Button } from '../ui';
 
-export function SosButton({ trip, position }) {
-  const { raiseSos, openDialer, composeSms, contacts, error } = useSos(trip, position);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function handlePress() {
-    raiseSos();
-    setIsOpen(true);
-  }
+export function SosButton({ trip, position = null }) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (position) dispatch(sosPositionChanged(position));
+  }, [position, dispatch]);
 
   return (
-    <>
-      <Button label="SOS" icon="alarm-light" variant="danger" onPress={handlePress} />
-      {isOpen && (
-        <ConfirmDialog title="Emergency" dismissLabel="Close" onDismiss={() => setIsOpen(false)}>
-          <ErrorNotice error={error} />
-          <Button
-            label={`Call ${TRIP.emergencyNumber}`}
-            icon="phone"
-            variant="danger"
-            onPress={openDialer}
-          />
-          {contacts.length > 0 && (
-            <Button label="Write SMS to my contacts" icon="message-alert" onPress={composeSms} />
-          )}
-          <Text variant="small" tone="secondary">
-            {contacts.length > 0
-              ? `Press Send in your SMS app to reach ${contacts.map(({ name }) => name).join(', ')}.`
-              : 'You have no emergency contacts. You can add them in Settings.'}
-          </Text>
-        </ConfirmDialog>
-      )}
-    </>
+    <Button
+      label="SOS"
+      icon="alarm-light"
+      variant="danger"
+      onPress={() => dispatch(sosOpened({ trip, position }))}
+    />
   );
+}
+
+/** SOS outside Live trip: for a rider who was offline at the start, or whose booking the pilot ended. */
+export function BookingSosButton({ booking }) {
+  const isAvailable = canRaiseSos(booking, useNow(MINUTE_MS));
+  const position = useOwnPosition(isAvailable);
+  return isAvailable ? <SosButton trip={describeRiderTrip(booking)} position={position} /> : null;
 }

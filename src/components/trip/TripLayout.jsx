@@ -24,7 +24,7 @@ function describeProgress({ ping, isFresh, route, isBeforePickup }) {
 
 /**
  * The Live trip screen of rider and pilot. `trip` is a ride summary with `rideId`, `bookingId`,
- * `plate` and `tripUrl`. `staleAction` is shown while no recent position has arrived.
+ * `plate` and `tripLink`. `staleAction` is shown while no recent position has arrived.
  */
 export function TripLayout({ trip, status, isBeforePickup, staleAction, footer, children }) {
   const styles = useStyles();

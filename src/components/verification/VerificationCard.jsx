@@ -1,8 +1,8 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { isSubmitted } from '../../../functions/domain/statuses.js';
 import { useDocumentSubmission } from '../../hooks/useDocumentSubmission';
-import { DiscardGuard } from '../form/DiscardGuard';
 import { SubmitButton } from '../form/SubmitButton';
 import { Card, Notice, Row, Text } from '../ui';
 import { DocumentTile } from './DocumentTile';
@@ -15,11 +15,13 @@ const INSTRUCTIONS = {
   vehicle: 'Add the registration certificate (RC) that shows this plate.',
 };
 
-function DocumentForm({ subject, vehicleId }) {
+function DocumentForm({ subject, vehicleId, onDirty }) {
   const { kinds, photoByKind, setPhoto, submitPhotos, request } = useDocumentSubmission({
     subject,
     vehicleId,
   });
+  const isDirty = Object.keys(photoByKind).length > 0;
+  useEffect(() => (isDirty ? onDirty() : undefined), [isDirty, onDirty]);
   const progressLabel = `${request.uploadedCount} of ${kinds.length} uploaded`;
   return (
     <>
@@ -48,12 +50,14 @@ function DocumentForm({ subject, vehicleId }) {
         request={request}
         onPress={submitPhotos}
       />
-      <DiscardGuard isDirty={Object.keys(photoByKind).length > 0} />
     </>
   );
 }
 
-/** `blocker`, if given, replaces the form with what the user must do first. */
+/**
+ * `blocker`, if given, replaces the form with what the user must do first.
+ * `onDirty` is called when the form gets unsent photos, and returns the callback for when it has none.
+ */
 export function VerificationCard({
   title,
   status: { state, rejectReason },

@@ -23,7 +23,7 @@ const MESSAGE_BY_STATUS = {
   },
 };
 
-/** Shown to a signed-in user whose profile is still loading or whose account is not active. */
+/** Shown to a signed-in user whose profile failed to load or whose account is not active. */
 export function AccountStatusScreen() {
   const { auth } = useServices();
   return (

@@ -9,7 +9,11 @@ import { Screen } from '../../components/layout/Screen';
 import { Text, TextField } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/api/account';
+import {
+  useRequestCodeMutation,
+  useSignInMutation,
+  useVerifyCodeMutation,
+} from '../../store/api/account';
 
 function ResendButton({ phone }) {
   const now = useNow();
@@ -39,8 +43,15 @@ function ResendButton({ phone }) {
 export function CodeScreen({ route }) {
   const { phone } = route.params;
   const { control, handleSubmit } = useSchemaForm(verifyCodeSchema, { phone, code: '' });
-  const [verifyCode, request] = useVerifyCodeMutation();
-  const submitCode = handleSubmit((values) => verifyCode(values));
+  const [verifyCode, verification] = useVerifyCodeMutation();
+  const [signIn, signInRequest] = useSignInMutation();
+  const request = verification.isSuccess ? signInRequest : verification;
+
+  // The code is single-use, so a retry after verification reuses the token.
+  const submitCode = handleSubmit(async (values) => {
+    const { data } = verification.isSuccess ? verification : await verifyCode(values);
+    if (data) await signIn(data.token);
+  });
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { createProfileSchema } from '../../../functions/domain/schemas/account.j
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { ContactFields } from '../../components/profile/ContactFields';
+import { DeleteAccountButton } from '../../components/profile/DeleteAccountButton';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { Button, Text } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -37,6 +38,7 @@ export function ProfileSetupScreen() {
         Emergency contacts
       </Text>
       <ContactFields control={control} />
+      <DeleteAccountButton />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { RouteMap } from '../../components/map/RouteMap';
 import { MemberLink } from '../../components/ride/MemberLink';
 import { RateButton } from '../../components/trip/RateButton';
+import { BookingSosButton } from '../../components/trip/SosButton';
 import { Card, DetailRow, Notice, QueryState } from '../../components/ui';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { joinDetails } from '../../utils/labels';
@@ -58,11 +59,13 @@ function Receipt({ booking }) {
 }
 
 export function ReceiptScreen({ route }) {
+  const query = useBookingQuery(route.params.bookingId);
   return (
-    <Screen title="Receipt">
-      <QueryState query={useBookingQuery(route.params.bookingId)}>
-        {(booking) => <Receipt booking={booking} />}
-      </QueryState>
+    <Screen
+      title="Receipt"
+      headerAction={query.currentData && <BookingSosButton booking={query.currentData} />}
+    >
+      <QueryState query={query}>{(booking) => <Receipt booking={booking} />}</QueryState>
     </Screen>
   );
 }

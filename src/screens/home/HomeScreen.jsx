@@ -20,7 +20,7 @@ export function HomeScreen({ navigation }) {
   const isRiderView = useSelector(selectRoleView) === 'rider';
   const [isExpanded, setIsExpanded] = useState(false);
   const expandSheet = () => setIsExpanded(true);
-  const { camera, moveCamera, locationProblem } = useHomeCamera();
+  const { camera, moveCamera, isFromStale, locationProblem } = useHomeCamera();
   const { search, changeSearch, submitSearch, isSearching, hasSubmitted, error } = useRideSearch({
     onPlaceError: expandSheet,
   });
@@ -34,7 +34,7 @@ export function HomeScreen({ navigation }) {
   return (
     <View style={styles.page}>
       <HomeHeader />
-      <View style={styles.stage}>
+      <View style={styles.mapArea}>
         <AreaMap
           camera={camera}
           pins={listEndPins(search)}
@@ -69,7 +69,7 @@ export function HomeScreen({ navigation }) {
           <SubmitButton
             label="Find ride"
             icon="magnify"
-            request={{ isLoading: isSearching, error }}
+            request={{ isLoading: isSearching || isFromStale, error }}
             onPress={submitSearch}
           />
         ) : (
@@ -86,7 +86,7 @@ export function HomeScreen({ navigation }) {
 
 const useStyles = createThemedStyles((palette) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: palette.page },
-  stage: { flex: 1 },
+  mapArea: { flex: 1 },
   // The map extends under the rounded corners of both panels.
   map: { flex: 1, marginTop: -RADIUS.panel, marginBottom: COLLAPSED_SHEET_HEIGHT - RADIUS.panel },
   guidance: { marginTop: RADIUS.panel + SPACE.sm },

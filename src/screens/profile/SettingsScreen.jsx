@@ -1,10 +1,10 @@
 import { OUTLINE_CREDIT, OUTLINE_VERSION } from '../../../functions/domain/area/index.js';
-import { ConfirmedAction } from '../../components/form/ConfirmedAction';
 import { Screen } from '../../components/layout/Screen';
+import { DeleteAccountButton } from '../../components/profile/DeleteAccountButton';
 import { Button, Card, ErrorNotice, LinkRow, SwitchRow, Text } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useProfile } from '../../hooks/useSession';
-import { useDeleteAccountMutation, useUpdateProfileMutation } from '../../store/api/account';
+import { useUpdateProfileMutation } from '../../store/api/account';
 
 const NOTIFICATION_ROWS = [
   { category: 'bookings', label: 'Bookings and refunds', icon: 'ticket-confirmation' },
@@ -43,12 +43,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Card>
       <Button label="Sign out" variant="outline" isCompact onPress={auth.signOut} />
-      <ConfirmedAction
-        label="Delete my account and data"
-        message="You are signed out, and your upcoming rides and bookings are cancelled under the usual refund rules. We remove your personal data within 30 days and keep only anonymous payment records. This cannot be undone."
-        confirmLabel="Yes, delete"
-        mutation={useDeleteAccountMutation()}
-      />
+      <DeleteAccountButton />
       <Text variant="caption" tone="secondary">
         The service area (version {OUTLINE_VERSION}) is approximate and not an official map.{' '}
         {OUTLINE_CREDIT}

@@ -61,6 +61,7 @@ export function VehicleFormScreen({ navigation, route }) {
         control={control}
         name="plate"
         label="Number plate"
+        hint="For example, TS 09 EA 1234."
         autoCapitalize="characters"
         autoCorrect={false}
       />

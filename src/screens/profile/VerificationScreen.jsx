@@ -1,9 +1,11 @@
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   getIdentityStatus,
   getLicenceStatus,
   getVehicleStatus,
 } from '../../../functions/domain/verification.js';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Screen } from '../../components/layout/Screen';
 import { Button, QueryState, Text } from '../../components/ui';
 import { VerificationCard } from '../../components/verification/VerificationCard';
@@ -15,6 +17,12 @@ export function VerificationScreen({ navigation }) {
   const profile = useProfile();
   const vehiclesQuery = useGetVehiclesQuery();
   const isPilot = useSelector(selectRoleView) === 'pilot' || vehiclesQuery.data?.length > 0;
+
+  const [dirtyFormCount, setDirtyFormCount] = useState(0);
+  const trackDirtyForm = useCallback(() => {
+    setDirtyFormCount((count) => count + 1);
+    return () => setDirtyFormCount((count) => count - 1);
+  }, []);
 
   const photoPrompt = !profile.photoUrl && (
     <>
@@ -40,6 +48,7 @@ export function VerificationScreen({ navigation }) {
     ) : (
       vehicles.map((vehicle) => (
         <VerificationCard
+          onDirty={trackDirtyForm}
           key={vehicle.id}
           title={vehicle.plate}
           subject="vehicle"
@@ -55,6 +64,7 @@ export function VerificationScreen({ navigation }) {
         Everyone who rides is verified. Only you and Veldam staff can see your documents.
       </Text>
       <VerificationCard
+        onDirty={trackDirtyForm}
         title="Identity"
         subject="identity"
         status={getIdentityStatus(profile)}
@@ -63,6 +73,7 @@ export function VerificationScreen({ navigation }) {
       {isPilot && (
         <>
           <VerificationCard
+            onDirty={trackDirtyForm}
             title="Driving licence"
             subject="licence"
             status={getLicenceStatus(profile)}
@@ -72,6 +83,7 @@ export function VerificationScreen({ navigation }) {
           </QueryState>
         </>
       )}
+      <DiscardGuard isDirty={dirtyFormCount > 0} />
     </Screen>
   );
 }

@@ -1,31 +1,24 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { summarizeRide } from '../../../functions/domain/projections.js';
 import { isBookingSeated } from '../../../functions/domain/statuses.js';
 import { ConfirmedAction } from '../../components/form/ConfirmedAction';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { Screen } from '../../components/layout/Screen';
 import { CancelRideButton } from '../../components/offer/RideActions';
 import { PassengerRow } from '../../components/trip/PassengerRow';
 import { TripLayout } from '../../components/trip/TripLayout';
 import { QueryState, Text } from '../../components/ui';
 import { useProfile } from '../../hooks/useSession';
 import { useGetRideBookingsQuery } from '../../store/api/rides';
-import {
-  useEndTripMutation,
-  useGetTripRideQuery,
-  useResumeTrackingMutation,
-} from '../../store/api/trips';
+import { useEndTripMutation, useResumeTrackingMutation } from '../../store/api/trips';
 import { openAboveTabs, returnToTab } from '../../utils/navigation';
 
 export function PilotTripScreen({ navigation }) {
   const { activeTrip } = useProfile();
   // Retained, because the server clears `activeTrip` while this screen is still mounted.
-  const [{ rideId, tripLink }] = useState(activeTrip);
-  const rideQuery = useGetTripRideQuery(rideId);
+  const [trip] = useState(activeTrip);
+  const { rideId } = trip;
   const bookingsQuery = useGetRideBookingsQuery(rideId);
   const endTrip = useEndTripMutation();
   const [resumeTracking, trackingRequest] = useResumeTrackingMutation();
-  const ride = rideQuery.currentData;
   const bookings = bookingsQuery.data?.filter(isBookingSeated) ?? [];
   const carriedBookings = bookings.filter(({ pickedUpAt }) => pickedUpAt);
   const hasEnded = activeTrip?.rideId !== rideId;
@@ -39,22 +32,9 @@ export function PilotTripScreen({ navigation }) {
     if (hasEnded) leaveTrip();
   }, [hasEnded]);
 
-  if (!ride)
-    return (
-      <Screen title="Live trip">
-        <QueryState query={rideQuery} />
-      </Screen>
-    );
-
   return (
     <TripLayout
-      trip={{
-        ...summarizeRide(ride),
-        rideId,
-        bookingId: null,
-        plate: ride.plate,
-        tripUrl: tripLink.url,
-      }}
+      trip={trip}
       status="Trip in progress"
       staleAction={
         <SubmitButton
@@ -85,7 +65,7 @@ export function PilotTripScreen({ navigation }) {
             {bookings.map((booking) => (
               <PassengerRow key={booking.id} booking={booking} />
             ))}
-            {carriedBookings.length === 0 && <CancelRideButton ride={ride} />}
+            {carriedBookings.length === 0 && <CancelRideButton rideId={rideId} />}
           </>
         )}
       </QueryState>

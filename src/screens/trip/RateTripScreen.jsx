@@ -5,6 +5,7 @@ import { ReportButton } from '../../components/booking/ReportButton';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MemberLink } from '../../components/ride/MemberLink';
+import { BookingSosButton } from '../../components/trip/SosButton';
 import { StarField } from '../../components/trip/StarField';
 import { Button, Card, MultiChoiceField, TextField } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -37,7 +38,12 @@ export function RateTripScreen({ navigation, route }) {
     <FormScreen
       title="Rate trip"
       submitLabel="Submit rating"
-      headerAction={<Button label="Skip" variant="link" isCompact onPress={showNext} />}
+      headerAction={
+        <>
+          <Button label="Skip" variant="link" isCompact onPress={showNext} />
+          {isRider && <BookingSosButton booking={booking} />}
+        </>
+      }
       form={form}
       request={request}
       onSubmit={rateBooking}

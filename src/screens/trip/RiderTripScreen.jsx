@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { isBookingActive } from '../../../functions/domain/statuses.js';
+import { describeRiderTrip } from '../../../functions/domain/trips.js';
 import { CancelBookingButton } from '../../components/booking/CancelBookingButton';
 import { ReportButton } from '../../components/booking/ReportButton';
 import { Screen } from '../../components/layout/Screen';
@@ -31,13 +32,7 @@ export function RiderTripScreen({ navigation, route }) {
     );
 
   const isBeforePickup = booking.status === 'confirmed';
-  const trip = {
-    ...booking.ride,
-    rideId: booking.rideId,
-    bookingId,
-    plate: booking.plate,
-    tripUrl: booking.tripLink.url,
-  };
+  const trip = describeRiderTrip(booking);
   return (
     <TripLayout
       trip={trip}

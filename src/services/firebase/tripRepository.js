@@ -5,7 +5,6 @@ import { watchDocument } from './listeners';
 export function createTripRepository(db) {
   const getPingReference = (rideId) => doc(db, 'rides', rideId, 'pings', 'latest');
   return {
-    watchRide: (rideId, observer) => watchDocument(doc(db, 'rides', rideId), observer),
     watchPing: (rideId, observer) => watchDocument(getPingReference(rideId), observer),
     savePing: (ping) => setDoc(getPingReference(ping.rideId), encodeRecord(ping)),
     saveSosEvent: ({ id, ...event }) => setDoc(doc(db, 'sosEvents', id), encodeRecord(event)),

@@ -1,5 +1,4 @@
 import {
-  Bytes,
   collection,
   doc,
   getDoc,
@@ -19,14 +18,16 @@ const QUEUES = {
   suspended: ['users', where('status', '==', 'suspended'), orderBy('moderatedAt', 'desc')],
 };
 
+// Images are base64 strings: the React Native build of Firestore decodes Bytes with one function
+// argument per byte, which overflows the stack and disables the client.
 export const createVerificationRepository = (db) => ({
   uploadDocument: (userId, { id, kind, base64 }) =>
     writeBatch(db)
-      .set(doc(db, 'verificationImages', id), { userId, bytes: Bytes.fromBase64String(base64) })
+      .set(doc(db, 'verificationImages', id), { userId, base64 })
       .set(doc(db, 'verificationDocs', id), { userId, kind, fileKey: id })
       .commit(),
   readImage: async (fileKey) =>
-    (await getDoc(doc(db, 'verificationImages', fileKey))).get('bytes').toBase64(),
+    (await getDoc(doc(db, 'verificationImages', fileKey))).get('base64'),
   watchQueue({ name, pageCount }, observer) {
     const [collectionName, ...constraints] = QUEUES[name];
     return watchQuery(

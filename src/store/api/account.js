@@ -4,6 +4,7 @@ import { defineLiveQuery } from './liveQuery';
 export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
+  useSignInMutation,
   useGetProfileQuery,
   useSetUpProfileMutation,
   useUpdateProfileMutation,
@@ -13,12 +14,8 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation({ query: createCallableQuery('requestCode') }),
-    verifyCode: build.mutation({
-      query: (input) => async (services) => {
-        const { token } = await services.callFunction('verifyCode', input);
-        await services.auth.signIn(token);
-      },
-    }),
+    verifyCode: build.mutation({ query: createCallableQuery('verifyCode') }),
+    signIn: build.mutation({ query: (token) => (services) => services.auth.signIn(token) }),
     deleteAccount: build.mutation({
       query: () => async (services) => {
         await services.callFunction('requestDeletion');

@@ -5,6 +5,7 @@ import { defineLiveQuery } from './liveQuery';
 async function assertLocationPermission({ location }) {
   if (!(await location.requestPermission({ canPrompt: true })))
     throw new Refusal('location_denied');
+  if (!(await location.isPrecise())) throw new Refusal('location_imprecise');
 }
 
 // The permission prompt waits for the user; a callable has its own timeout.
@@ -18,7 +19,6 @@ export const {
   useMarkNoShowMutation,
   useEndTripMutation,
   useRateBookingMutation,
-  useGetTripRideQuery,
   useGetPingQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -41,11 +41,6 @@ export const {
     markNoShow: build.mutation({ query: createCallableQuery('markNoShow') }),
     endTrip: build.mutation({ query: createCallableQuery('endTrip') }),
     rateBooking: build.mutation({ query: createCallableQuery('rateBooking') }),
-    getTripRide: build.query(
-      defineLiveQuery(({ trips }, { arg: rideId }, observer) => trips.watchRide(rideId, observer), {
-        isPersisted: true,
-      }),
-    ),
     getPing: build.query(
       defineLiveQuery(({ trips }, { arg: rideId }, observer) => trips.watchPing(rideId, observer), {
         isPersisted: true,
