@@ -25,7 +25,9 @@ const COMMUTES = [
   { pilot: 'vizagPilot', from: 'mvpColony', to: 'rushikonda', delayMinutes: 25, rupees: 110 },
 ];
 
-/** Stores a member who is verified unless `profile` says otherwise. A `vehicle` makes them a pilot. */
+/**
+ * Stores a member who is verified unless `profile` says otherwise. A `vehicle` makes them a pilot.
+ */
 export async function seedMember({ db }, { vehicle, vehicleId, ...profile }) {
   const user = {
     ...buildNewUser({ ...profile, now: Date.now() }),
@@ -62,7 +64,9 @@ export async function seedLogins(context) {
   );
 }
 
-/** Publishes each commute hourly. The two cars alternate, so one always leaves within 30 minutes. */
+/**
+ * Publishes each commute hourly. The two cars alternate, so one always leaves within 30 minutes.
+ */
 export async function seedRides(context) {
   const now = await context.clock.now();
   for (const { pilot, from, to, delayMinutes, rupees } of COMMUTES) {

@@ -5,7 +5,7 @@ const DATETIME_KEY = /^at$|At$/;
 const isPlainObject = (value) => value?.constructor?.name === 'Object';
 
 /** Returns a deep copy of `value` with `convert` applied to every non-null datetime field. */
-export function mapDatetimeFields(value, convert) {
+function mapDatetimeFields(value, convert) {
   if (Array.isArray(value)) return value.map((item) => mapDatetimeFields(item, convert));
   if (!isPlainObject(value)) return value;
   return Object.fromEntries(

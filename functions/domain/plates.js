@@ -9,7 +9,10 @@ const STATE_PLATE_PATTERNS = [
 ];
 const BHARAT_PLATE_PATTERN = /^(\d{2}) ?BH ?(\d{4}) ?([A-Z]{1,2})$/;
 
-/** Returns a registration number in its canonical spaced form, or null. The state code is never changed. */
+/**
+ * Returns a registration number in its canonical spaced form, or null. The state code is never
+ * changed.
+ */
 export function parsePlate(text) {
   const plate = normalizeDigits(text)
     .toUpperCase()

@@ -16,11 +16,15 @@ export function getRiderRefundAmount(booking, now) {
   return isEarly || isPilotLate ? booking.paidAmount : getLateRefundAmount(booking);
 }
 
-/** A no-show counts as a cancellation at the trip's start, so it is free if the pilot started late. */
+/**
+ * A no-show counts as a cancellation at the trip's start, so it is free if the pilot started late.
+ */
 export const getNoShowRefundAmount = (booking) =>
   getRiderRefundAmount(booking, booking.tripStartedAt);
 
-/** Returns the part of the fare that has no refund. A 'surplus' refund returns a separate charge. */
+/**
+ * Returns the part of the fare that has no refund. A 'surplus' refund returns a separate charge.
+ */
 export const getUnrefundedAmount = (booking) =>
   booking.paidAmount - sumAmounts(booking.refunds.filter(({ kind }) => kind === 'fare'));
 

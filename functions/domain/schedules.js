@@ -14,7 +14,9 @@ export function findNextDeparture(earliestDepartAt, repeatDays) {
   return departAt;
 }
 
-/** Lists the departures on `repeatDays` from `firstDepartAt` that are between `now` and the horizon. */
+/**
+ * Lists the departures on `repeatDays` from `firstDepartAt` that are between `now` and the horizon.
+ */
 export function listDepartures(firstDepartAt, repeatDays, now) {
   const departures = [];
   for (let departAt = firstDepartAt; departAt <= now + SCHEDULE.horizonMs; departAt += DAY_MS) {

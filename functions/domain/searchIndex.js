@@ -2,7 +2,7 @@ import { coarsenEnds } from './coarsening.js';
 import { SEARCH } from './limits.js';
 
 // At least 4.1 km across the service area, so a 2 km radius spans at most two cells per axis.
-// Stored rides hold keys of this grid: changing it requires rewriting `searchKeys` on open rides.
+// Stored rides hold keys of this grid: changing it requires rewriting the keys of open rides.
 const CELL_DEGREES = 0.04;
 
 // 111 is below the true 111.19 km per degree, so every range is a superset of the radius.
@@ -34,33 +34,41 @@ function listAxes(endName, { lat, lng }) {
   ];
 }
 
-const listTripAxes = ({ from, to }) => [...listAxes('from', from), ...listAxes('to', to)];
+// A ride is indexed twice: unverified members match against its coarsened ends.
+const EXACT_FIELDS = { keys: 'searchKeys', from: 'from', to: 'to' };
+const COARSE_FIELDS = { keys: 'coarseSearchKeys', from: 'coarseFrom', to: 'coarseTo' };
 
-function listSearchKeys({ from, to }) {
-  const toCells = listCellsInRadius(to);
-  return listCellsInRadius(from).flatMap((fromCell) =>
-    toCells.map((toCell) => `${fromCell}>${toCell}`),
-  );
-}
+const listTripAxes = ({ from, to }, names) => [
+  ...listAxes(names.from, from),
+  ...listAxes(names.to, to),
+];
 
-/** Returns the fields that a ride document stores so that one query finds it. */
-export function buildSearchFields(ends) {
+function buildIndexFields(ends, names) {
+  const toCells = listCellsInRadius(ends.to);
   return {
-    ...Object.fromEntries(listTripAxes(ends).map(({ field, value }) => [field, value])),
-    searchKeys: [...new Set([ends, coarsenEnds(ends)].flatMap(listSearchKeys))],
+    ...Object.fromEntries(listTripAxes(ends, names).map(({ field, value }) => [field, value])),
+    [names.keys]: listCellsInRadius(ends.from).flatMap((fromCell) =>
+      toCells.map((toCell) => `${fromCell}>${toCell}`),
+    ),
   };
 }
 
-/** Returns the `searchKeys` element and the field ranges that every matching ride satisfies. */
+/** Returns the fields that a ride document stores so that one query finds it. */
+export const buildSearchFields = (ends) => ({
+  ...buildIndexFields(ends, EXACT_FIELDS),
+  ...buildIndexFields(coarsenEnds(ends), COARSE_FIELDS),
+});
+
+/** Returns the key that `keyField` contains, and the field ranges, of every matching ride. */
 export function buildSearchFilters({ from, to }, { isCoarse = false } = {}) {
-  // A coarsened end within the radius can belong to an exact end slightly outside it.
-  const scale = isCoarse ? 1 + SEARCH.coarseDistanceKm / SEARCH.radiusKm : 1;
+  const names = isCoarse ? COARSE_FIELDS : EXACT_FIELDS;
   return {
+    keyField: names.keys,
     searchKey: `${getCellKey(from.lat, from.lng)}>${getCellKey(to.lat, to.lng)}`,
-    ranges: listTripAxes({ from, to }).map(({ field, value, radius }) => ({
+    ranges: listTripAxes({ from, to }, names).map(({ field, value, radius }) => ({
       field,
-      min: value - radius * scale,
-      max: value + radius * scale,
+      min: value - radius,
+      max: value + radius,
     })),
   };
 }

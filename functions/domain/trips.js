@@ -29,7 +29,9 @@ export const describeRiderTrip = ({ id, ride, rideId, plate, tripLink }) => ({
 
 export const isPingFresh = (ping, now) => Boolean(ping) && now - ping.at <= TRIP.stalePingAgeMs;
 
-/** Estimates the minutes from `point`, by way of the nearest point of `route`, to the route's end. */
+/**
+ * Estimates the minutes from `point`, by way of the nearest point of `route`, to the route's end.
+ */
 export function estimateMinutesLeft(point, route) {
   const ruler = new CheapRuler(point.lat);
   const line = route.map(toPosition);

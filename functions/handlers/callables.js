@@ -48,7 +48,10 @@ import {
 import { decideReview, submitVerification } from '../services/verification.js';
 import { defineCallable } from './defineCallable.js';
 
-/** `access` is 'public', 'account' (active), 'member' (the default: also has a profile) or 'verifier'. */
+/**
+ * `access` is 'public', 'account' (active), 'member' (the default: also has a profile) or
+ * 'verifier'.
+ */
 export const CALLABLES = {
   requestCode: { access: 'public', schema: requestCodeSchema, service: requestCode },
   verifyCode: { access: 'public', schema: verifyCodeSchema, service: verifyCode },

@@ -37,7 +37,10 @@ function toHttpsError(error) {
   return new HttpsError(code, refusal.message, refusal.details);
 }
 
-/** Authorizes the caller, parses the input, then calls `service(context, { user, input, callerAddress })`. */
+/**
+ * Authorizes the caller, parses the input, then calls `service(context, { user, input,
+ * callerAddress })`.
+ */
 export function defineCallable(context, { access = 'member', schema, service }) {
   return onCall({ region: FUNCTIONS_REGION }, async ({ auth, data, rawRequest }) => {
     try {

@@ -8,7 +8,9 @@ import { readRecords } from './records.js';
 import { updateBooking, updateRide } from './rideTransaction.js';
 import { terminateSeries } from './series.js';
 
-/** Cancels a deactivated user's series, rides and bookings by the usual refund rules. Idempotent. */
+/**
+ * Cancels a deactivated user's series, rides and bookings by the usual refund rules. Idempotent.
+ */
 export async function cancelUpcomingTrips(context, userId) {
   const listOwned = (collection, ownerField, statuses) =>
     readRecords(

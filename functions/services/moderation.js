@@ -19,8 +19,9 @@ async function moderateUser({ db, clock }, { user: verifier, input: { userId } }
 }
 
 /**
- * Applies a pending suspension, unless a rider is on board: it would cut off their tracking and SOS.
- * The status changes before the cancellations, so that no new booking or offer can race with them.
+ * Applies a pending suspension, unless a rider is on board: it would cut off their tracking and
+ * SOS. The status changes before the cancellations, so that no new booking or offer can race with
+ * them.
  */
 export async function applySuspension(context, userId) {
   const { db } = context;

@@ -45,7 +45,9 @@ function matchesFollower(ride, follower) {
   );
 }
 
-/** Alerts the pilot's matching followers at most once: the flag is cleared before anything is sent. */
+/**
+ * Alerts the pilot's matching followers at most once: the flag is cleared before anything is sent.
+ */
 export async function alertFollowers(context, rideId) {
   const { db } = context;
   const rideReference = db.doc(`rides/${rideId}`);

@@ -46,7 +46,9 @@ async function deleteAuthUser(auth, userId) {
   });
 }
 
-/** Removes a user's personal data. The user document goes last, so an interrupted purge is resumed. */
+/**
+ * Removes a user's personal data. The user document goes last, so an interrupted purge is resumed.
+ */
 export async function purgeUser(context, user) {
   const { db, auth } = context;
   async function visitDocuments(collection, field, visit) {

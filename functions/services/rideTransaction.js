@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import AsyncLock from 'async-lock';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { encodeRecord } from '../domain/datetimeFields.js';
 import { Refusal } from '../domain/refusals.js';
@@ -12,6 +13,10 @@ import { notifyUser } from './notifications.js';
 import { readRecord, readRecords } from './records.js';
 import { createRefund, processRefund } from './refunds.js';
 import { unlockVehicle } from './vehicleLocks.js';
+
+// Queues one instance's requests for a ride, which would otherwise abort each other's transactions.
+// Correctness across instances comes from the transaction alone.
+const rideLock = new AsyncLock();
 
 async function readRideState({ db }, transaction, { rideId, bookingId }) {
   const ride = await readRecord(db.doc(`rides/${rideId}`), transaction);
@@ -80,7 +85,7 @@ function runSideEffects(context, { newRefunds, notifications }) {
  * `booking` is the one with `target.bookingId`, if any. Adapters are called only after the commit.
  */
 export async function updateRide(context, target, mutate) {
-  const { aggregate, result } = await context.db.runTransaction(async (transaction) => {
+  async function applyMutation(transaction) {
     const [before, now] = await Promise.all([
       readRideState(context, transaction, target),
       context.clock.now(),
@@ -90,7 +95,11 @@ export async function updateRide(context, target, mutate) {
     const mutationResult = await mutate({ aggregate: after, booking, transaction });
     writeChanges(context, transaction, before, after);
     return { aggregate: after, result: mutationResult };
-  });
+  }
+
+  const { aggregate, result } = await rideLock.acquire(target.rideId, () =>
+    context.db.runTransaction(applyMutation),
+  );
   await runSideEffects(context, aggregate);
   return result;
 }

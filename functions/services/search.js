@@ -12,11 +12,13 @@ import { iterateRecords } from './records.js';
 const PAGE_SIZE = 64;
 
 function buildSearchQuery(db, search, user, now) {
-  const { searchKey, ranges } = buildSearchFilters(search, { isCoarse: !isVerified(user) });
+  const { keyField, searchKey, ranges } = buildSearchFilters(search, {
+    isCoarse: !isVerified(user),
+  });
   const windowMs = search.windowMinutes * MINUTE_MS;
   let query = db
     .collection('rides')
-    .where('searchKeys', 'array-contains', searchKey)
+    .where(keyField, 'array-contains', searchKey)
     .where('status', '==', 'open')
     .where('vehicleType', '==', search.vehicleType)
     .where('departAt', '>=', new Date(Math.max(now, search.departAt - windowMs)))

@@ -12,7 +12,10 @@ import { createTripLink } from './tripLinks.js';
 
 const WRONG_AMOUNT_MESSAGE = 'The amount paid did not match the fare, so we are refunding it.';
 
-/** Polls on every job run during the hold, then with exponential backoff until the polling period ends. */
+/**
+ * Polls on every job run during the hold, then with exponential backoff until the polling period
+ * ends.
+ */
 function getNextCheckTime(payment, now) {
   const ageMs = now - payment.createdAt;
   if (ageMs >= BOOKING.paymentPollingDurationMs) return null;
@@ -47,7 +50,8 @@ function refundSurplusCharge(aggregate, booking, payment, charge) {
 
 /**
  * Applies the processor's current view of a payment. Idempotent: the webhook, the app's return and
- * the polling job all call it. A captured charge either confirms the booking or is refunded in full.
+ * the polling job all call it. A captured charge either confirms the booking or is refunded in
+ * full.
  */
 export async function settlePayment(context, paymentId) {
   const paymentReference = context.db.doc(`payments/${paymentId}`);
@@ -80,7 +84,10 @@ export async function settlePayment(context, paymentId) {
   });
 }
 
-/** Settles a payment whose webhook may have been lost. Reschedules first, so a failure also backs off. */
+/**
+ * Settles a payment whose webhook may have been lost. Reschedules first, so a failure also backs
+ * off.
+ */
 export async function pollPayment(context, payment, now) {
   const nextCheckAt = payment.state === 'succeeded' ? null : getNextCheckTime(payment, now);
   const reference = context.db.doc(`payments/${payment.id}`);

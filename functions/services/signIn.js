@@ -68,7 +68,9 @@ export async function requestCode(context, { input: { phone }, callerAddress }) 
   }
 }
 
-/** Returns a refusal reason or null. Throwing inside the transaction would roll back `wrongCount`. */
+/**
+ * Returns a refusal reason or null. Throwing inside the transaction would roll back `wrongCount`.
+ */
 async function consumeCode(context, { phone, code }) {
   const now = await context.clock.now();
   const reference = getCodeReference(context, phone);

@@ -2,7 +2,10 @@ import { summarizeRide } from '../domain/projections.js';
 import { Refusal } from '../domain/refusals.js';
 import { readRecord } from './records.js';
 
-/** Returns who raised an SOS and in which vehicle. `pilot` and `vehicle` are null once the pilot is purged. */
+/**
+ * Returns who raised an SOS and in which vehicle. `pilot` and `vehicle` are null once the pilot is
+ * purged.
+ */
 export async function getSosDetails({ db }, { input: { eventId } }) {
   const event = await readRecord(db.doc(`sosEvents/${eventId}`));
   if (!event) throw new Refusal('not_found');

@@ -36,7 +36,9 @@ const snapshotVehicle = ({ type, model, colour, plate, seats }) => ({
   seats,
 });
 
-/** Creates a review: an immutable snapshot of the documents and details that the verifier will see. */
+/**
+ * Creates a review: an immutable snapshot of the documents and details that the verifier will see.
+ */
 export async function submitVerification(context, { user: { id: userId }, input }) {
   const { db, clock } = context;
   const { subject, docIds, vehicleId = null } = input;

@@ -8,7 +8,7 @@ import { presimplify, simplify } from 'topojson-simplify';
 import { toPoint } from '../../functions/domain/geo.js';
 import { encodePolyline } from '../../functions/domain/routes.js';
 
-export const MAX_OUTLINE_BYTES = 150_000;
+const MAX_OUTLINE_BYTES = 150_000;
 
 // Each state must contain its reference position, which detects swapped codes and swapped axes.
 const STATES = [
@@ -97,7 +97,9 @@ function assembleOutline(features, credit) {
   };
 }
 
-/** Validates a two-state GeoJSON and simplifies it, shared boundary intact, to MAX_OUTLINE_BYTES. */
+/**
+ * Validates a two-state GeoJSON and simplifies it, shared boundary intact, to MAX_OUTLINE_BYTES.
+ */
 export function buildOutline(collection, credit) {
   const geometries = Object.fromEntries(
     STATES.map((state) => [state.code, extractState(collection, state)]),
@@ -116,8 +118,8 @@ const encodePolygons = (polygons) =>
   polygons.map((rings) => rings.map((ring) => encodePolyline(ring.map(toPoint))));
 
 /**
- * Returns the lossless form that phone and server load. As polylines, the outline compiles to a
- * quarter of the bytecode, and with `border` (the states' union) the phone needs no union library.
+ * Returns the lossless form that phone and server load. As polylines, the outline compiles to far
+ * less bytecode, and with `border` (the states' union) the phone needs no union library.
  */
 export function encodeOutline({ version, credit, features }) {
   return {

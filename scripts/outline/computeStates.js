@@ -87,7 +87,9 @@ function computeCoastalLand(naturalEarth) {
   return listPolygons(buffer(buffer(land, COAST_DILATION_KM), -COAST_EROSION_KM).geometry);
 }
 
-/** Natural Earth draws Yanam, Puducherry's only part north of 16°, south-west of its true position. */
+/**
+ * Natural Earth draws Yanam, Puducherry's only part north of 16°, south-west of its true position.
+ */
 function computeYanam(naturalEarth) {
   const puducherry = naturalEarth.find(({ code }) => code === 'PY');
   const [ring] = puducherry.geometry.coordinates.find(([[[, lat]]]) => lat > 16);

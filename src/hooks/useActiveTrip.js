@@ -14,7 +14,9 @@ export function useActiveTripIds() {
   return { rideId: activeTrip?.rideId, bookingId: bookings?.find(isBookingOnTrip)?.id };
 }
 
-/** Opens Live trip when a trip starts or the app reopens during one, and runs the pilot's tracking. */
+/**
+ * Opens Live trip when a trip starts or the app reopens during one, and runs the pilot's tracking.
+ */
 export function useActiveTrip() {
   const navigation = useNavigation();
   const { tripTracker } = useServices();

@@ -2,7 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled` on the focused screen, Android's back button calls `onBack` instead of navigating. */
+/**
+ * While `isEnabled` on the focused screen, Android's back button calls `onBack` instead of
+ * navigating.
+ */
 export function useAndroidBack(isEnabled, onBack) {
   const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(onBack);

@@ -7,7 +7,10 @@ import {
 } from '../store/api/verification';
 import { useServices } from './useServices';
 
-/** Collects a subject's photos, uploads them one by one and submits them. A retry skips finished uploads. */
+/**
+ * Collects a subject's photos, uploads them one by one and submits them. A retry skips finished
+ * uploads.
+ */
 export function useDocumentSubmission({ subject, vehicleId }) {
   const { createId } = useServices();
   const kinds = DOCUMENT_KINDS_BY_SUBJECT[subject];

@@ -4,7 +4,10 @@ import { useProfile } from './useSession';
 
 const omitLabel = ({ lat, lng }) => ({ lat, lng });
 
-/** Returns a function that stores a search's ends for follower alerts. An unchanged search costs no write. */
+/**
+ * Returns a function that stores a search's ends for follower alerts. An unchanged search costs no
+ * write.
+ */
 export function useLastSearchSaver() {
   const { lastSearch: previous } = useProfile();
   const [updateProfile] = useUpdateProfileMutation();

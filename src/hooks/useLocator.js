@@ -24,7 +24,10 @@ export async function readPosition(location, options) {
   }
 }
 
-/** `locateUser` resolves to the phone's point if it is served; otherwise to null, and sets `problem`. */
+/**
+ * `locateUser` resolves to the phone's point if it is served; otherwise to null, and sets
+ * `problem`.
+ */
 export function useLocator() {
   const { location } = useServices();
   const [status, setStatus] = useState('idle');

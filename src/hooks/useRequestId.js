@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 import { useServices } from './useServices';
 
-/** Keeps one `requestId` per distinct input, so a retry after a timeout cannot create a duplicate. */
+/**
+ * Keeps one `requestId` per distinct input, so a retry after a timeout cannot create a duplicate.
+ */
 export function useRequestId() {
   const { createId } = useServices();
   const lastRequest = useRef(null);

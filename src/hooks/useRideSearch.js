@@ -10,7 +10,9 @@ import { useLastSearchSaver } from './useLastSearchSaver';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
-/** The Find ride form. It stays on Home until the server has answered, so refusals mark its fields. */
+/**
+ * The Find ride form. It stays on Home until the server has answered, so refusals mark its fields.
+ */
 export function useRideSearch({ onPlaceError }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();

@@ -11,7 +11,9 @@ function validateValues(schema, values) {
   return { values: data, errors };
 }
 
-/** A react-hook-form form validated by a domain schema. Submit handlers receive the parsed values. */
+/**
+ * A react-hook-form form validated by a domain schema. Submit handlers receive the parsed values.
+ */
 export function useSchemaForm(schema, defaultValues) {
   const form = useForm({ resolver: (values) => validateValues(schema, values), defaultValues });
   const { errors, isDirty } = form.formState;

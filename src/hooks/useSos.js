@@ -6,7 +6,10 @@ import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
 import { useProfile } from './useSession';
 
-/** Raises an SOS on mount. It uses only data that is on the phone, and never waits for network or GPS. */
+/**
+ * Raises an SOS on mount. It uses only data that is on the phone, and never waits for network or
+ * GPS.
+ */
 export function useSos({ trip, position }) {
   const { telephony, sosQueue, clock, createId } = useServices();
   const { id: userId, name } = useProfile();

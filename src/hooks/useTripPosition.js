@@ -27,7 +27,10 @@ export function useOwnPosition(isEnabled) {
   return position;
 }
 
-/** Returns the pilot's `ping`, and for SOS the `latestPosition`: the newer of it and this phone's own. */
+/**
+ * Returns the pilot's `ping`, and for SOS the `latestPosition`: the newer of it and this phone's
+ * own.
+ */
 export function useTripPosition(rideId) {
   const { data: ping } = useGetPingQuery(rideId);
   const now = useNow(TRIP.pingIntervalMs);

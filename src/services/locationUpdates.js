@@ -21,7 +21,9 @@ const UPDATE_OPTIONS = {
 };
 
 export const locationUpdates = {
-  /** Must be called while the bundle loads: the system can launch the task with no screen mounted. */
+  /**
+   * Must be called while the bundle loads: the system can launch the task with no screen mounted.
+   */
   setHandler(handleFix) {
     TaskManager.defineTask(TASK_NAME, async ({ data, error }) => {
       const latestLocation = error ? null : data.locations.at(-1);

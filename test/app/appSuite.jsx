@@ -18,6 +18,10 @@ export function setUpApp() {
     firebase,
     notifier: { register: jest.fn(async () => {}) },
   });
+  // Listeners update React whenever the emulator responds, which act() cannot wrap.
+  beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
   afterAll(async () => {
     await services.auth.signOut();
     await deleteApp(firebase.db.app);

@@ -32,12 +32,12 @@ test('the query filters admit every ride at the edge of the radius', () => {
   fc.assert(property, { numRuns: 5000 });
 });
 
-test('a ride stores at most 32 search keys: 16 each for its exact and coarse ends', () => {
+test('a ride stores at most 16 search keys', () => {
   fc.assert(
     fc.property(pointPairs, pointPairs, (from, to) => {
       expect(
         buildSearchFields({ from: from.ride, to: to.ride }).searchKeys.length,
-      ).toBeLessThanOrEqual(32);
+      ).toBeLessThanOrEqual(16);
     }),
   );
 });

@@ -55,9 +55,12 @@ export class AppDriver {
     await this.page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
   }
 
-  /** Reloads while offline. The bundle is fetched outside the browser, as a phone has it installed. */
+  /**
+   * Reloads while offline. The bundle is fetched outside the browser, as a phone has it installed.
+   */
   async restartOffline() {
-    // Chromium treats a fulfilled document as public, which needs this permission to reach the emulators.
+    // Chromium treats a fulfilled document as public, which needs this permission to reach the
+    // emulators.
     await this.page.context().grantPermissions(['local-network-access']);
     await this.page.route(`${APP_URL}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),

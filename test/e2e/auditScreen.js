@@ -33,7 +33,10 @@ function findLayoutDefects() {
   ];
 }
 
-/** Checks the visible screen in both colour schemes and sizes, and saves screenshots to test-results/screens. */
+/**
+ * Checks the visible screen in both colour schemes and sizes, and saves screenshots to
+ * test-results/screens.
+ */
 export async function auditScreen({ page }, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);

@@ -105,6 +105,15 @@ test('the pilot ends the trip and rates the rider', async () => {
   expect((await backend.readUser(rider)).ratingAvg).toBe(4);
 });
 
+test('a past ride shows what it earned', async () => {
+  await backend.callAs(rider, 'cancelBooking', { bookingId: booking.id });
+  await pilotApp.pressButton('End trip');
+  await pilotApp.pressButton('Yes, end trip');
+  await pilotApp.pressButton('My offered rides');
+  await pilotApp.chooseOption('Past');
+  await expect(pilotApp.getByTestId('offered-ride')).toContainText(/Completed.*Earned₹20/);
+});
+
 test('a pilot with no contacts still reaches 112, and a verifier sees the event', async ({
   createApp,
 }) => {

@@ -1,4 +1,5 @@
-// The emulator does not enforce composite indexes, but it reports the one that each query would use.
+// The emulator does not enforce composite indexes, but it reports the one that each query would
+// use.
 import { EMULATOR_ENVIRONMENT, PROJECT_ID } from '../../dev/emulators.js';
 import indexConfig from '../../firestore.indexes.json' with { type: 'json' };
 import jestConfig from '../../jest.config.js';

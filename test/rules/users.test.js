@@ -54,6 +54,11 @@ test.each(
     activeTrip: null,
     hasPendingCancellations: false,
     purgeAt: null,
+    isSuspensionPending: false,
+    licenceReview: null,
+    hasStaleRides: true,
+    moderatedBy: 'owner',
+    moderatedAt: null,
     createdAt: new Date(0),
   }),
 )('the owner cannot write the server-only field %s', async (field, value) =>

@@ -112,7 +112,9 @@ export class TestBackend {
     return this.createRider({ name: 'Test Verifier', roles: ['rider', 'verifier'] });
   }
 
-  /** Stores the documents that `subject` requires, as a client upload would, and returns their ids. */
+  /**
+   * Stores the documents that `subject` requires, as a client upload would, and returns their ids.
+   */
   uploadDocuments({ id: userId }, subject) {
     const uploadDocument = async (kind) => {
       const id = randomUUID();

@@ -6,7 +6,9 @@ import { TestBackend } from './backend.js';
 /** Monday, 08:00 IST. */
 export const START_TIME = Date.parse('2027-03-01T08:00:00+05:30');
 
-/** Returns a backend with a manual clock and an emulator project of its own, reset before each test. */
+/**
+ * Returns a backend with a manual clock and an emulator project of its own, reset before each test.
+ */
 export function setUpBackend() {
   const context = createDevContext(`${PROJECT_ID}-${process.env.JEST_WORKER_ID}`);
   const backend = new TestBackend({ ...context, clock: createManualClock(START_TIME) });

@@ -6,13 +6,17 @@ import outline from './outline.encoded.json' with { type: 'json' };
 let borderPolygons;
 let borderLines;
 
-/** Returns the union of the two states as polygons: an outer ring, then holes, of `{ lat, lng }`. */
+/**
+ * Returns the union of the two states as polygons: an outer ring, then holes, of `{ lat, lng }`.
+ */
 export function getBorderPolygons() {
   borderPolygons ??= outline.border.map((rings) => rings.map(decodePolyline));
   return borderPolygons;
 }
 
-/** Returns the nearest point of the outer border. The line between the two states is not part of it. */
+/**
+ * Returns the nearest point of the outer border. The line between the two states is not part of it.
+ */
 export function findNearestBorderPoint(point) {
   borderLines ??= getBorderPolygons()
     .flat()

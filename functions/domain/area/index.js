@@ -77,7 +77,10 @@ export function checkTrip(trip) {
   return { status: 'inside', ends: [] };
 }
 
-/** The gate of search, offer and booking. `subject` is 'request', or 'ride' for a stored ride's ends. */
+/**
+ * The gate of search, offer and booking. `subject` is 'request', or 'ride' for a stored ride's
+ * ends.
+ */
 export function assertTripInArea(trip, subject = 'request') {
   const { status, ends } = checkTrip(trip);
   if (status === 'outside') throw new Refusal('out_of_area', { ends, subject });

@@ -7,7 +7,10 @@ const FINE_CELL_DEGREES = 1 / 16;
 // Keeps the edges that clipping adds away from every point of the cell.
 const PADDING_RATIO = 0.01;
 
-/** Memoizes, per grid cell, the states that `getSourceStates(lat, lng)` returns, clipped to the cell. */
+/**
+ * Memoizes, per grid cell, the states that `getSourceStates(lat, lng)` returns, clipped to the
+ * cell.
+ */
 function createClipCache(cellDegrees, getSourceStates) {
   const columnCount = 360 / cellDegrees + 1;
   const statesByCell = new Map();

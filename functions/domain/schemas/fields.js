@@ -80,7 +80,9 @@ export const seatsField = defineInteger(1, MAX_SEATS.car, `Choose 1 to ${MAX_SEA
 export const vehicleTypeField = defineChoice(VEHICLE_TYPES, 'Choose bike or car.');
 export const genderPrefField = defineChoice(GENDER_PREFERENCES, 'Choose a gender preference.');
 
-/** Returns the parsed input, or throws an `invalid_input` Refusal that names the first bad field. */
+/**
+ * Returns the parsed input, or throws an `invalid_input` Refusal that names the first bad field.
+ */
 export function parseInput(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;

@@ -36,7 +36,8 @@ export function BookButton({ ride, search }) {
     navigation.navigate('Payment', data);
   }
 
-  // Approximate ride ends are rounded and may fall across the border, so only exact ones are checked.
+  // Approximate ride ends are rounded and may fall across the border, so only exact ones are
+  // checked.
   const trips = ride.isApproximate ? [search] : [search, ride];
   if (trips.some((trip) => checkTrip(trip).status !== 'inside'))
     return <BookingRefusal message={REFUSAL_MESSAGES.out_of_area} />;

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { Button, ConfirmDialog, Text } from '../ui';
 import { SubmitButton } from './SubmitButton';
 
-/** A button that asks before it runs `mutation` (the tuple of an RTK Query mutation hook) with `input`. */
+/**
+ * A button that asks before it runs `mutation` (the tuple of an RTK Query mutation hook) with
+ * `input`.
+ */
 export function ConfirmedAction({
   label,
   message,

@@ -4,7 +4,10 @@ import { Screen } from '../layout/Screen';
 import { DiscardGuard } from './DiscardGuard';
 import { SubmitButton } from './SubmitButton';
 
-/** A screen that submits one `useSchemaForm` form, and leaves when `request` succeeds: back, or by `onSuccess`. */
+/**
+ * A screen that submits one `useSchemaForm` form, and leaves when `request` succeeds: back, or by
+ * `onSuccess`.
+ */
 export function FormScreen({
   form,
   request,

@@ -9,7 +9,9 @@ const RETRYABLE_REASONS = [
   'payments_unavailable',
 ];
 
-/** The button of a server request. Shows the request's error, and becomes Retry if that can help. */
+/**
+ * The button of a server request. Shows the request's error, and becomes Retry if that can help.
+ */
 export function SubmitButton({
   label,
   request: { isLoading, error },

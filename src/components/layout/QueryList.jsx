@@ -2,7 +2,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '../../theme';
 import { QueryState } from '../ui';
 
-/** A virtualized list of `items` (by default the query's data) with the query's loading and error states. */
+/**
+ * A virtualized list of `items` (by default the query's data) with the query's loading and error
+ * states.
+ */
 export function QueryList({
   query,
   items = query.currentData,

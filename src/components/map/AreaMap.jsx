@@ -25,7 +25,9 @@ function buildAreaOverlay() {
 
 const AREA_OVERLAY = buildAreaOverlay();
 
-/** A map that outlines the service area and dims the rest. `pins` are `{ kind, lat, lng, label }`. */
+/**
+ * A map that outlines the service area and dims the rest. `pins` are `{ kind, lat, lng, label }`.
+ */
 export function AreaMap({ pins = [], isInteractive = true, style, children, ...mapProps }) {
   const { MapView } = useServices();
   const palette = usePalette();

@@ -13,7 +13,9 @@ const ENDS = {
   to: { label: 'To', title: 'Where to?', icon: 'map-marker', iconTone: 'danger' },
 };
 
-/** One end of a trip. With no place yet, the picker opens around `otherPlace` or Home's map centre. */
+/**
+ * One end of a trip. With no place yet, the picker opens around `otherPlace` or Home's map centre.
+ */
 export function PlaceField({ end, value: place, otherPlace, labelHint, error, onChange }) {
   const { title, ...buttonProps } = ENDS[end];
   const [pickerCamera, setPickerCamera] = useState(null);

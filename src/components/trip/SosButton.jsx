@@ -23,7 +23,10 @@ export function SosButton({ trip, position = null }) {
   );
 }
 
-/** SOS outside Live trip: for a rider who was offline at the start, or whose booking the pilot ended. */
+/**
+ * SOS outside Live trip: for a rider who was offline at the start, or whose booking the pilot
+ * ended.
+ */
 export function BookingSosButton({ booking }) {
   const isAvailable = canRaiseSos(booking, useNow(MINUTE_MS));
   const position = useOwnPosition(isAvailable);

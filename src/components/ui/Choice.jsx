@@ -22,7 +22,9 @@ function Choice({ option, isSelected, ...props }) {
   );
 }
 
-/** `options` are `{ value, label, icon? }`. `hidesLabel` leaves the label to screen readers only. */
+/**
+ * `options` are `{ value, label, icon? }`. `hidesLabel` leaves the label to screen readers only.
+ */
 export function ChoiceField({
   label,
   hidesLabel,

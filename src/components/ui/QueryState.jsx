@@ -34,7 +34,9 @@ function Skeleton({ rowCount }) {
   );
 }
 
-/** Renders `children(data)` once `query` has loaded; otherwise a skeleton, or its error with Retry. */
+/**
+ * Renders `children(data)` once `query` has loaded; otherwise a skeleton, or its error with Retry.
+ */
 export function QueryState({ query, skeletonRows = 3, children }) {
   if (query.isError && !query.isFetching) {
     const icon = query.error.reason === 'no_network' ? 'wifi-off' : 'alert-circle-outline';

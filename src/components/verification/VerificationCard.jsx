@@ -56,7 +56,8 @@ function DocumentForm({ subject, vehicleId, onDirty }) {
 
 /**
  * `blocker`, if given, replaces the form with what the user must do first.
- * `onDirty` is called when the form gets unsent photos, and returns the callback for when it has none.
+ * `onDirty` is called when the form gets unsent photos, and returns the callback for when it has
+ * none.
  */
 export function VerificationCard({
   title,

@@ -6,7 +6,10 @@ import { describeError } from '../../services/errors';
 import { selectIsOnline } from '../slices/device';
 import { selectUserId } from '../slices/session';
 
-/** Each endpoint's `query` returns a `request(services, userId)` function. Nothing is retried automatically. */
+/**
+ * Each endpoint's `query` returns a `request(services, userId)` function. Nothing is retried
+ * automatically.
+ */
 async function runRequest(
   request,
   { extra: services, getState },

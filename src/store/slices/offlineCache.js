@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The latest `{ arg, data }` of each live query that must be available offline, by endpoint name. */
+/**
+ * The latest `{ arg, data }` of each live query that must be available offline, by endpoint name.
+ */
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState: {},

@@ -17,7 +17,9 @@ export const searchSlice = createSlice({
       Object.assign(state, payload);
       state.seats = Math.min(state.seats, MAX_SEATS[state.vehicleType]);
     },
-    /** Marks the ends that the server refused. Moving a pin replaces the place and clears the mark. */
+    /**
+     * Marks the ends that the server refused. Moving a pin replaces the place and clears the mark.
+     */
     searchEndsRefused(state, { payload: ends }) {
       for (const end of ends) state[end].isRefused = true;
     },

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The `{ trip, position }` of the open emergency, or null. It outlives the screen that raised it. */
+/**
+ * The `{ trip, position }` of the open emergency, or null. It outlives the screen that raised it.
+ */
 export const sosSlice = createSlice({
   name: 'sos',
   initialState: null,
