@@ -36,7 +36,10 @@ module.exports = {
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-font',
