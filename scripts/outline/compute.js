@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { runScript } from '../runScript.js';
 import { computeStates } from './computeStates.js';
-import { readNamedPlaces, readNaturalEarth, readPoints } from './readData.js';
+import { readNamedPlaces, readNaturalEarth, readSettlements } from './readData.js';
 
 const CREDIT =
   'Computed from Natural Earth (public domain), GeoNames (CC BY 4.0) and Ministry of Rural ' +
@@ -13,7 +13,7 @@ await runScript(() => {
   const [surveyPath, outputPath] = process.argv.slice(2);
   if (!outputPath) throw new Error('Expected two arguments: <settlements.csv> <output.geojson>');
   const features = computeStates({
-    settlements: readPoints(surveyPath),
+    settlements: readSettlements(surveyPath),
     // The survey is rural, so border towns are added as points.
     towns: readNamedPlaces().filter(
       (place) => place.coordinates_from === 'GeoNames' && place.state !== 'PY',

@@ -2,7 +2,7 @@
 import { isInsideArea, STATE_NAMES } from '../../functions/domain/area/index.js';
 import { createStateLocator } from '../../functions/domain/area/stateLocator.js';
 import { runScript } from '../runScript.js';
-import { readNaturalEarth, readPoints } from './readData.js';
+import { readNaturalEarth, readCheckPoints } from './readData.js';
 
 const BAND_LIMITS_KM = [0.5, 1, 2, 5, Infinity];
 const MAX_ERROR_COUNT = 15;
@@ -14,7 +14,7 @@ const listErrors = (points, isInside) =>
 await runScript(() => {
   const [path] = process.argv.slice(2);
   if (!path) throw new Error('Expected one argument: <check-points.csv>');
-  const points = readPoints(path);
+  const points = readCheckPoints(path);
   const findNaturalEarthState = createStateLocator(readNaturalEarth());
   const scorePoints = (bandPoints) => ({
     points: bandPoints.length,

@@ -1,7 +1,9 @@
-import { readFileSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import encodedOutline from '../../functions/domain/area/outline.encoded.json' with { type: 'json' };
 import outline from '../../functions/domain/area/outline.json' with { type: 'json' };
 import { buildOutline, encodeOutline } from '../../scripts/outline/buildOutline.js';
+import { readSettlements } from '../../scripts/outline/readData.js';
 
 const createBox = (name, west, east) => ({
   properties: { ST_NM: name },
@@ -49,4 +51,22 @@ test.each([
   ['projected coordinates', createBox('AP', 800_000, 900_000), /WGS84/],
 ])('buildOutline rejects %s', (_title, state, expectedMessage) => {
   expect(() => buildOutline({ features: [TELANGANA, state] }, 'Test')).toThrow(expectedMessage);
+});
+
+describe('readSettlements', () => {
+  function parseSurvey(csv) {
+    const path = `${mkdtempSync(`${tmpdir()}/veldam-`)}/survey.csv`;
+    writeFileSync(path, csv);
+    return readSettlements(path);
+  }
+
+  test("reads a spreadsheet's export", () => {
+    expect(parseSurvey('\ufeffLat;Lng;State\r\n17.4; 78.4;tg\r\n;;\n')).toEqual([
+      { lat: 17.4, lng: 78.4, state: 'TG' },
+    ]);
+  });
+
+  test('names an unknown state code', () => {
+    expect(() => parseSurvey('lat,lng,state\n17.4,78.4,TS')).toThrow(/record 1, column state.*TS/);
+  });
 });

@@ -166,3 +166,19 @@ test('an unreachable server has its own message, and Retry recovers', async ({ a
   await app.pressButton('Retry');
   await app.expectText('Search results');
 });
+
+test('an offer may pass through Yanam by a pin on the way', async ({ app }) => {
+  await app.openAs(LOGINS.maleCarPilot);
+  await app.fillOffer({
+    from: PLACES.kakinada,
+    to: PLACES.amalapuram,
+    departAt: getTimeInMinutes(60),
+    fare: '600',
+  });
+  await app.pressButton('Add a pin on the way');
+  await app.panPicker(PLACES.yanam);
+  await app.pressButton('Confirm pin');
+  await app.expectText('Route · 57 km');
+  await app.pressButton('Publish ride');
+  await expect(app.getByTestId('offered-ride')).toContainText('Amalapuram');
+});
