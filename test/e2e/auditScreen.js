@@ -26,10 +26,10 @@ function findLayoutDefects() {
       element.getBoundingClientRect().right > window.innerWidth + 1 ||
       (element.closest('[role=tab]') && element.scrollWidth > element.clientWidth),
   );
-  const describe = (element) => element.ariaLabel ?? element.textContent;
+  const describeElement = (element) => element.ariaLabel ?? element.textContent;
   return [
-    ...undersized.map((element) => `under 44 px: ${describe(element)}`),
-    ...clipped.map((element) => `clipped: ${describe(element)}`),
+    ...undersized.map((element) => `under 44 px: ${describeElement(element)}`),
+    ...clipped.map((element) => `clipped: ${describeElement(element)}`),
   ];
 }
 
