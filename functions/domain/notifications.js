@@ -1,4 +1,5 @@
 import { formatRupees } from './fares.js';
+import { describeOverlap } from './offers.js';
 import { REFUSAL_MESSAGES } from './refusals.js';
 import { getRideEnds } from './routes.js';
 import { formatCount } from './text.js';
@@ -57,10 +58,10 @@ export const buildSeriesStoppedMessage = ({ from, to }) => ({
   body: `${from.label} to ${to.label}. ${REFUSAL_MESSAGES.out_of_area}`,
 });
 
-export const buildSkippedRideMessage = ({ departAt }) => ({
+export const buildSkippedRideMessage = (ride) => ({
   category: 'bookings',
   title: 'A repeating ride was skipped',
-  body: `You already offer a ride around ${formatDateTime(departAt)}.`,
+  body: describeOverlap(ride),
 });
 
 export const buildDecisionMessage = (subject, { state, rejectReason }) => ({

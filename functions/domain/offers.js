@@ -2,6 +2,7 @@ import { formatFareRange, getFareRange } from './fares.js';
 import { Refusal } from './refusals.js';
 import { getRouteRefusal, measureRouteKm } from './routes.js';
 import { getDepartureRefusal } from './schedules.js';
+import { formatDateTime } from './time.js';
 
 export const getOfferRoute = ({ from, via = [], to }) => [from, ...via, to];
 
@@ -22,3 +23,6 @@ export function assertValidOffer(offer, vehicle, now) {
     throw new Refusal('fare_out_of_range', { field: 'farePerSeat', message });
   }
 }
+
+export const describeOverlap = ({ departAt }) =>
+  `You already offer a ride around ${formatDateTime(departAt)}.`;

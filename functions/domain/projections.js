@@ -12,9 +12,6 @@ export const DELETED_MEMBER = Object.freeze({
   verified: false,
 });
 
-export const hasDeletedParty = (booking) =>
-  [booking.riderId, booking.pilotId].includes(DELETED_USER_ID);
-
 /** Returns the only fields of a user that other members may see. */
 export function projectMember(user) {
   return {

@@ -40,3 +40,5 @@ export function parseWholeRupees(text) {
 }
 
 export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const formatVehicle = ({ colour, model }) => `${colour} ${model}`;

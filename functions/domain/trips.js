@@ -3,6 +3,7 @@ import { toPosition } from './geo.js';
 import { MINUTE_MS, TRIP } from './limits.js';
 import { estimateDurationMs } from './routes.js';
 import { isBookingPaidAndActive, isRideUnstarted } from './statuses.js';
+import { formatVehicle } from './text.js';
 import { formatDateTime } from './time.js';
 
 export function getStartRefusal(ride, now) {
@@ -51,7 +52,7 @@ export const buildMapLink = ({ lat, lng }) =>
 export function buildSosText({ name, trip: { vehicle, plate, from, tripLink }, position, now }) {
   return [
     `SOS from ${name} on a Veldam ride, ${formatDateTime(now)}.`,
-    `Vehicle: ${vehicle.colour} ${vehicle.model}, ${plate}.`,
+    `Vehicle: ${formatVehicle(vehicle)}, ${plate}.`,
     position
       ? `Last position (${formatDateTime(position.at)}): ${buildMapLink(position)}`
       : `Position unknown. Pickup point: ${buildMapLink(from)}`,

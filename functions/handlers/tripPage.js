@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 import { onRequest } from 'firebase-functions/https';
 import { FUNCTIONS_REGION } from '../domain/backend.js';
 import { TRIP } from '../domain/limits.js';
+import { formatVehicle } from '../domain/text.js';
 import { formatDateTime } from '../domain/time.js';
 import { buildMapLink } from '../domain/trips.js';
 import { readSharedTrip } from '../services/tripLinks.js';
@@ -35,7 +36,7 @@ const renderTrip = ({
   position,
 }) => `<h1>${escapeHtml(name)} is on a trip</h1>
 <p>${escapeHtml(`${from.label} to ${to.label}`)}</p>
-<p><b>${escapeHtml(`${vehicle.colour} ${vehicle.model}, ${plate}`)}</b></p>
+<p><b>${escapeHtml(`${formatVehicle(vehicle)}, ${plate}`)}</b></p>
 ${renderPosition(position)}`;
 
 const renderPage = (

@@ -4,7 +4,7 @@ import { projectMember } from '../domain/projections.js';
 import { Refusal } from '../domain/refusals.js';
 import { getRideEnds } from '../domain/routes.js';
 import { isVerified } from '../domain/statuses.js';
-import { notifyUser } from './notifications.js';
+import { sendNotification } from './notifications.js';
 import { iterateRecords, readRecord, readRecords } from './records.js';
 
 const FOLLOW_PAGE_SIZE = 30;
@@ -63,6 +63,6 @@ export async function alertFollowers(context, rideId) {
   )) {
     const follower = await readRecord(db.doc(`users/${followerId}`));
     if (matchesFollower(ride, follower))
-      await notifyUser(context, followerId, buildFollowerMessage(ride));
+      await sendNotification(context, follower, buildFollowerMessage(ride));
   }
 }

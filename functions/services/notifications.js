@@ -1,14 +1,25 @@
 import { warn as logWarning } from 'firebase-functions/logger';
 import { readRecord } from './records.js';
 
-/** Sends `message` unless the user disabled its category. Never rejects. */
-export async function notifyUser({ db, notifier }, userId, message) {
+const logFailure = (userId, error) =>
+  logWarning(`Notification failed for userId=${userId}: ${error.message}`);
+
+/** Sends `message` to a loaded `user`, unless they disabled its category. Never rejects. */
+export async function sendNotification({ notifier }, user, message) {
   try {
-    const user = await readRecord(db.doc(`users/${userId}`));
     if (user?.status === 'active' && user.notifications[message.category]) {
-      await notifier.send(userId, message);
+      await notifier.send(user.id, message);
     }
   } catch (error) {
-    logWarning(`Notification failed for userId=${userId}: ${error.message}`);
+    logFailure(user.id, error);
+  }
+}
+
+/** Reads the user, then calls `sendNotification`. Never rejects. */
+export async function notifyUser(context, userId, message) {
+  try {
+    await sendNotification(context, await readRecord(context.db.doc(`users/${userId}`)), message);
+  } catch (error) {
+    logFailure(userId, error);
   }
 }

@@ -1,8 +1,7 @@
 import { assertTripInArea } from '../domain/area/index.js';
-import { assertValidOffer } from '../domain/offers.js';
+import { assertValidOffer, describeOverlap } from '../domain/offers.js';
 import { Refusal } from '../domain/refusals.js';
 import { listDepartures } from '../domain/schedules.js';
-import { formatDateTime } from '../domain/time.js';
 import { deriveId, readRecord } from './records.js';
 import {
   buildRide,
@@ -35,7 +34,7 @@ function buildOfferRides(offerId, { offer, pilot, vehicle, now }) {
 async function assertNoOverlap(context, transaction, rides) {
   const [overlappingRide] = await filterOverlappingRides(context, transaction, rides);
   if (overlappingRide) {
-    const message = `You already offer a ride around ${formatDateTime(overlappingRide.departAt)}.`;
+    const message = describeOverlap(overlappingRide);
     throw new Refusal('ride_overlaps', { field: 'departAt', message });
   }
 }

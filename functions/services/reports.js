@@ -1,8 +1,8 @@
 import { encodeRecord } from '../domain/datetimeFields.js';
 import { ACCOUNT } from '../domain/limits.js';
-import { hasDeletedParty } from '../domain/projections.js';
 import { getUnrefundedAmount } from '../domain/refunds.js';
 import { Refusal } from '../domain/refusals.js';
+import { canReportBooking } from '../domain/reports.js';
 import { getOtherPartyId } from '../domain/statuses.js';
 import { readOwnBooking } from './bookings.js';
 import { deriveId, iterateRecords, readRecord } from './records.js';
@@ -12,7 +12,7 @@ const isParty = (report, user) => [report.reporterId, report.subjectId].includes
 
 export async function reportBooking(context, { user, input: { bookingId, reason } }) {
   const booking = await readOwnBooking(context, user.id, bookingId);
-  if (booking.paidAmount === 0 || hasDeletedParty(booking)) throw new Refusal('not_allowed');
+  if (!canReportBooking(booking)) throw new Refusal('not_allowed');
   const reference = context.db.doc(`reports/${deriveId('report', bookingId, user.id)}`);
   const parties = { reporterId: user.id, subjectId: getOtherPartyId(booking, user.id) };
   const now = await context.clock.now();

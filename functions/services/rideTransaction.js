@@ -10,6 +10,7 @@ import {
   SEATED_BOOKING_STATUSES,
 } from '../domain/statuses.js';
 import { notifyUser } from './notifications.js';
+import { getPingReference } from './pings.js';
 import { readRecord, readRecords } from './records.js';
 import { createRefund, processRefund } from './refunds.js';
 import { unlockVehicle } from './vehicleLocks.js';
@@ -64,7 +65,7 @@ function writeChanges(context, transaction, before, after) {
     unlockVehicle(context, transaction, after.ride.vehicleId, after.ride.id);
   }
   if (before.ride.status === 'in_progress' && !isRideActive(after.ride)) {
-    transaction.delete(context.db.doc(`rides/${after.ride.id}/pings/latest`));
+    transaction.delete(getPingReference(context.db, after.ride.id));
     transaction.update(context.db.doc(`users/${after.ride.pilotId}`), { activeTrip: null });
   }
 }
@@ -92,16 +93,15 @@ export async function updateRide(context, target, mutate) {
     ]);
     const after = new RideAggregate({ ...structuredClone(before), now, createId: randomUUID });
     const booking = after.bookings.find(({ id }) => id === target.bookingId);
-    const mutationResult = await mutate({ aggregate: after, booking, transaction });
+    await mutate({ aggregate: after, booking, transaction });
     writeChanges(context, transaction, before, after);
-    return { aggregate: after, result: mutationResult };
+    return after;
   }
 
-  const { aggregate, result } = await rideLock.acquire(target.rideId, () =>
+  const aggregate = await rideLock.acquire(target.rideId, () =>
     context.db.runTransaction(applyMutation),
   );
   await runSideEffects(context, aggregate);
-  return result;
 }
 
 export const updateBooking = (context, { id, rideId }, mutate) =>

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { summarizeRide } from '../domain/projections.js';
 import { isBookingOnTrip } from '../domain/statuses.js';
 import { canRaiseSos, describeRiderTrip } from '../domain/trips.js';
+import { getPingReference } from './pings.js';
 import { readRecord, readRecords } from './records.js';
 
 // Hexadecimal, because SMS apps drop a trailing "-" or "_" from a link.
@@ -21,7 +22,7 @@ export const createActiveTrip = (context, ride) => ({
   tripLink: createTripLink(context),
 });
 
-const readPing = (db, rideId) => readRecord(db.doc(`rides/${rideId}/pings/latest`));
+const readPing = (db, rideId) => readRecord(getPingReference(db, rideId));
 
 async function readSharedBooking({ db, clock }, booking) {
   const trip = { ...describeRiderTrip(booking), name: booking.rider.name };

@@ -3,6 +3,7 @@ import { getNoShowRefundAmount } from '../domain/refunds.js';
 import { Refusal, throwIfRefused } from '../domain/refusals.js';
 import { getStartRefusal } from '../domain/trips.js';
 import { readOwnBooking } from './bookings.js';
+import { getPingReference } from './pings.js';
 import { readRecord } from './records.js';
 import { updateBooking, updateOwnRide, updateRide } from './rideTransaction.js';
 import { createActiveTrip } from './tripLinks.js';
@@ -84,7 +85,7 @@ export function closeTripIfTimedOut(context, rideId) {
   return updateRide(context, { rideId }, async ({ aggregate, transaction }) => {
     const { ride, now } = aggregate;
     if (ride.status !== 'in_progress') return;
-    const ping = await readRecord(context.db.doc(`rides/${rideId}/pings/latest`), transaction);
+    const ping = await readRecord(getPingReference(context.db, rideId), transaction);
     // The phone writes `at`, so a future value must not keep the trip open.
     if (ping && ping.at <= now + MAX_CLOCK_SKEW_MS) {
       ride.pingDeadlineAt = Math.max(ride.pingDeadlineAt, ping.at + TRIP.pingTimeoutMs);

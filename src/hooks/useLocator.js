@@ -12,15 +12,14 @@ const PROBLEM_MESSAGES = {
   imprecise: 'You are near the border and your position is not exact. Place the pin by hand.',
 };
 
-/** Resolves to `{ status, point? }` and never rejects. */
-export async function readPosition(location, options) {
+/** Resolves to `{ fix }`, or to `{ failure }`: 'denied' or 'invalid'. Never rejects. */
+export async function readFix(location, options) {
   try {
-    if (!(await location.requestPermission(options))) return { status: 'denied' };
-    const fix = await pTimeout(location.getFix(options), { milliseconds: POSITION_TIMEOUT_MS });
-    return { status: classifyFix(fix), point: { lat: fix.lat, lng: fix.lng } };
+    if (!(await location.requestPermission(options))) return { failure: 'denied' };
+    return { fix: await pTimeout(location.getFix(options), { milliseconds: POSITION_TIMEOUT_MS }) };
   } catch {
     // A timeout and disabled location services have the same remedy.
-    return { status: 'invalid' };
+    return { failure: 'invalid' };
   }
 }
 
@@ -34,9 +33,10 @@ export function useLocator() {
 
   async function locateUser({ canPrompt = true } = {}) {
     setStatus('locating');
-    const position = await readPosition(location, { canPrompt });
-    setStatus(position.status);
-    return position.status === 'inside' ? position.point : null;
+    const { fix, failure } = await readFix(location, { canPrompt });
+    const fixStatus = failure ?? classifyFix(fix);
+    setStatus(fixStatus);
+    return fixStatus === 'inside' ? { lat: fix.lat, lng: fix.lng } : null;
   }
 
   return { locateUser, isLocating: status === 'locating', problem: PROBLEM_MESSAGES[status] };

@@ -3,7 +3,7 @@ import { isValidPoint } from '../../functions/domain/geo.js';
 import { TRIP } from '../../functions/domain/limits.js';
 import { isPingFresh } from '../../functions/domain/trips.js';
 import { useGetPingQuery } from '../store/api/trips';
-import { readPosition } from './useLocator';
+import { readFix } from './useLocator';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 import { useIsOnline } from './useSession';
@@ -16,8 +16,8 @@ export function useOwnPosition(isEnabled) {
   useEffect(() => {
     if (!isEnabled) return;
     async function refreshPosition() {
-      const { point } = await readPosition(location, { canPrompt: false });
-      if (isValidPoint(point)) setPosition({ ...point, at: clock.now() });
+      const { fix } = await readFix(location, { canPrompt: false });
+      if (isValidPoint(fix)) setPosition({ lat: fix.lat, lng: fix.lng, at: clock.now() });
     }
     refreshPosition();
     const timer = setInterval(refreshPosition, TRIP.stalePingAgeMs);

@@ -20,7 +20,6 @@ export const GENDER_PREFERENCE_OPTIONS = [
 ];
 
 export const formatGender = (gender) => GENDER_OPTIONS.find(({ value }) => value === gender)?.label;
-export const formatVehicle = ({ colour, model }) => `${colour} ${model}`;
 export const formatRating = (rating) => (rating === null ? 'New' : `★ ${rating.toFixed(1)}`);
 export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 

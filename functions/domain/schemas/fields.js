@@ -57,12 +57,14 @@ export const labelField = defineText({
   message: 'Give this place a name.',
 });
 
+export const MISSING_PLACE_MESSAGE = 'Choose this place on the map.';
+
 const coordinateField = z.number({ message: REFUSAL_MESSAGES.invalid_position });
 
 const defineLocation = (extraFields) =>
   defineObject(
     { lat: coordinateField, lng: coordinateField, ...extraFields },
-    'Choose this place on the map.',
+    MISSING_PLACE_MESSAGE,
   ).refine(isValidPoint, REFUSAL_MESSAGES.invalid_position);
 
 export const pointField = defineLocation({});

@@ -1,4 +1,4 @@
-import { hasDeletedParty } from '../../../functions/domain/projections.js';
+import { canReportBooking } from '../../../functions/domain/reports.js';
 import { useToast } from '../../hooks/useSession';
 import { useReportBookingMutation } from '../../store/api/moderation';
 import { ReasonAction } from '../form/ReasonAction';
@@ -6,7 +6,7 @@ import { ReasonAction } from '../form/ReasonAction';
 export function ReportButton({ booking }) {
   const showToast = useToast();
   const mutation = useReportBookingMutation();
-  if (booking.paidAmount === 0 || hasDeletedParty(booking)) return null;
+  if (!canReportBooking(booking)) return null;
   return (
     <ReasonAction
       label="Report a problem"

@@ -12,8 +12,6 @@ export function ConfirmedAction({
   confirmLabel,
   mutation,
   input,
-  children,
-  onSuccess,
   variant = 'dangerOutline',
   ...buttonProps
 }) {
@@ -27,9 +25,7 @@ export function ConfirmedAction({
 
   async function confirmAction() {
     const { error } = await runMutation(input);
-    if (error) return;
-    closeDialog();
-    onSuccess?.();
+    if (!error) closeDialog();
   }
 
   return (
@@ -44,7 +40,6 @@ export function ConfirmedAction({
       {isOpen && (
         <ConfirmDialog title={`${label}?`} onDismiss={closeDialog}>
           <Text tone="secondary">{message}</Text>
-          {children}
           <SubmitButton
             label={confirmLabel}
             variant={variant === 'dangerOutline' ? 'danger' : 'primary'}

@@ -44,16 +44,7 @@ function InlinePicker({ label, mode, initialDate, pickerProps, onConfirm, onDism
 const Picker = memo(Platform.OS === 'android' ? AndroidPicker : InlinePicker);
 
 /** `value` is epoch milliseconds. `getRange(now)` returns the picker's `{ min, max, initial }`. */
-export function DateTimeField({
-  label,
-  placeholder,
-  hint,
-  error,
-  mode,
-  value,
-  getRange,
-  onChange,
-}) {
+export function DateTimeField({ label, placeholder, error, mode, value, getRange, onChange }) {
   const { clock } = useServices();
   const [openPickerProps, setOpenPickerProps] = useState(null);
   const formatValue = mode === 'date' ? formatDate : formatDateTime;
@@ -76,7 +67,7 @@ export function DateTimeField({
   }
 
   return (
-    <Field hint={hint} error={error}>
+    <Field error={error}>
       <PickerButton
         label={label}
         icon={mode === 'date' ? 'calendar' : 'clock-outline'}

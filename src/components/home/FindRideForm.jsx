@@ -1,4 +1,5 @@
 import { MAX_SEATS } from '../../../functions/domain/limits.js';
+import { MISSING_PLACE_MESSAGE } from '../../../functions/domain/schemas/fields.js';
 import { formatCount } from '../../../functions/domain/text.js';
 import { formatDateTime } from '../../../functions/domain/time.js';
 import {
@@ -32,7 +33,7 @@ export function FindRideForm({ search, hasSubmitted, isExpanded, onChange, onExp
           key={end}
           end={end}
           otherPlace={search.from ?? search.to}
-          error={hasSubmitted && !search[end] ? 'Choose this place on the map.' : null}
+          error={hasSubmitted && !search[end] ? MISSING_PLACE_MESSAGE : null}
           {...bindField(end)}
         />
       ))}

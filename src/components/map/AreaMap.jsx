@@ -11,7 +11,7 @@ const MASK_BOUNDS = [
   { lat: 75, lng: 0 },
 ];
 
-const TONE_BY_PIN_KIND = { from: 'success', to: 'dangerFill', via: 'accent', vehicle: 'info' };
+const TONE_BY_PIN_KIND = { from: 'success', to: 'dangerFill', vehicle: 'info' };
 
 function buildAreaOverlay() {
   const polygons = getBorderPolygons();

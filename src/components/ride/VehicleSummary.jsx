@@ -1,4 +1,5 @@
-import { formatVehicle, VEHICLE_ICONS } from '../../utils/labels';
+import { formatVehicle } from '../../../functions/domain/text.js';
+import { VEHICLE_ICONS } from '../../utils/labels';
 import { Badge, Column, Icon, Row, Text } from '../ui';
 
 export function VehicleSummary({ vehicle, plate }) {

@@ -25,18 +25,9 @@ function Choice({ option, isSelected, ...props }) {
 /**
  * `options` are `{ value, label, icon? }`. `hidesLabel` leaves the label to screen readers only.
  */
-export function ChoiceField({
-  label,
-  hidesLabel,
-  hint,
-  error,
-  options,
-  value,
-  onChange,
-  disabled,
-}) {
+export function ChoiceField({ label, hidesLabel, error, options, value, onChange }) {
   return (
-    <Field label={hidesLabel ? null : label} hint={hint} error={error}>
+    <Field label={hidesLabel ? null : label} error={error}>
       <Row role="radiogroup" aria-label={label} wraps>
         {options.map((option) => (
           <Choice
@@ -44,7 +35,6 @@ export function ChoiceField({
             role="radio"
             option={option}
             isSelected={option.value === value}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -1,0 +1,1 @@
+export const getPingReference = (db, rideId) => db.doc(`rides/${rideId}/pings/latest`);
